@@ -1,0 +1,20 @@
+/** A number with at most `decimals` decimals and no trailing zeros. */
+export const decimal = (value, decimals = 2) => String(Number(value.toFixed(decimals)));
+
+export const mm = (value, decimals) => `${decimal(value, decimals)} mm`;
+
+export const mmRange = ({ min, max }) => (min === max ? mm(min) : `${decimal(min)}–${mm(max)}`);
+
+export const boxSize = ({ x, y, z }) => `${decimal(x)} × ${decimal(y)} × ${mm(z)}`;
+
+export const gridSize = ({ gridW, gridH }) => `${gridW} × ${gridH}`;
+
+export const count = (value) => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export function fileSize(bytes) {
+    if (bytes < 1000) return `${bytes} B`;
+    return bytes < 999_500 ? `${Math.round(bytes / 1000)} kB` : `${decimal(bytes / 1e6, 1)} MB`;
+}
+
+export const shortDate = (iso) =>
+    new Date(iso).toLocaleDateString(undefined, { year: 'numeric', month: 'short', day: 'numeric' });

@@ -1,0 +1,37 @@
+import { Cancelled } from './errors';
+
+const SLICE_MS = 30;
+
+export const nextTask = () => new Promise((resolve) => setTimeout(resolve, 0));
+
+/**
+ * Long work shares one thread with the screen. It awaits the returned function between slices, which hands the thread
+ * back when enough time has passed, and throws Cancelled once `signal` is aborted.
+ */
+export function createPace(signal) {
+    let since = Date.now();
+    return async () => {
+        if (Date.now() - since >= SLICE_MS) {
+            await nextTask();
+            since = Date.now();
+        }
+        if (signal?.aborted) throw new Cancelled();
+    };
+}
+
+/** Runs a generator of slices to its result, at the given pace. */
+export async function runPaced(slices, pace) {
+    for (;;) {
+        const { done, value } = slices.next();
+        await pace();
+        if (done) return value;
+    }
+}
+
+/** Runs a generator of slices to its result at once, for work that is small. */
+export function runNow(slices) {
+    for (;;) {
+        const { done, value } = slices.next();
+        if (done) return value;
+    }
+}
