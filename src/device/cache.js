@@ -1,0 +1,27 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+export const OWN_CACHE = 'Import';
+const CACHE_FOLDERS = [OWN_CACHE, 'ImagePicker', 'DocumentPicker', 'ImageManipulator', 'Print'];
+
+function tryDelete(entry) {
+    try {
+        if (entry.exists) entry.delete();
+    } catch {
+        // The sweep at the next launch tries again.
+    }
+}
+
+// iOS gives the same folder with or without /private in front.
+const plain = (uri) => uri.replace('file:///private/', 'file:///');
+
+/** Whether a URI is a copy made for this app. Anything else may be the user's original. */
+export const isCacheCopy = (uri) => plain(uri).startsWith(plain(Paths.cache.uri));
+
+export function deleteCacheCopy(uri) {
+    if (isCacheCopy(uri)) tryDelete(new File(uri));
+}
+
+/** Removes copies left by a run that was killed. They still hold the photo's metadata. */
+export function sweepCache() {
+    for (const folder of CACHE_FOLDERS) tryDelete(new Directory(Paths.cache, folder));
+}

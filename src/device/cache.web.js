@@ -1,0 +1,2 @@
+/** A browser's pickers make no copies. */
+export function sweepCache() {}

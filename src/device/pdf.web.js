@@ -1,0 +1,6 @@
+const pdf = {
+    // Required here so that jsPDF is evaluated at the first build, not at launch.
+    render: async (pages) => require('../kit/reportPdf').reportPdf(pages),
+};
+
+export default pdf;

@@ -1,0 +1,21 @@
+import { shareAsync } from 'expo-sharing';
+
+import { fileUri } from './files';
+
+let sheetIsOpen = false;
+
+const share = {
+    /** `point` is where an iPad's popover should appear. Resolves alike whether the user shared or not. */
+    async file(path, { mimeType, point }) {
+        // Android throws on a second call.
+        if (sheetIsOpen) return;
+        sheetIsOpen = true;
+        try {
+            await shareAsync(fileUri(path), { mimeType, anchor: { ...point, width: 1, height: 1 } });
+        } finally {
+            sheetIsOpen = false;
+        }
+    },
+};
+
+export default share;

@@ -1,0 +1,12 @@
+// A phone runs one copy of the app: its locks are its own, and nobody else writes its storage.
+import { Mutex } from 'async-mutex';
+
+export function createLocks() {
+    const mutexes = {};
+    return {
+        run: (name, work) => (mutexes[name] ??= new Mutex()).runExclusive(work),
+        isHeld: async (name) => mutexes[name]?.isLocked() ?? false,
+    };
+}
+
+export const watchOtherTabs = () => () => {};

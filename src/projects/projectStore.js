@@ -1,0 +1,194 @@
+import { buildKit } from '../kit/buildKit';
+import { Cancelled, explain, UserError } from '../utilities/errors';
+import { createPace } from '../utilities/pacing';
+import { clip } from '../utilities/text';
+import { buildFolder, photoFolder, RECORD_PREFIX } from './layout';
+import { LIMIT_NOTICE, PROJECT_LIMIT } from './limit';
+import { createPhotoFiles } from './photoFiles';
+import { createProjectView } from './projectView';
+import { edited, NAME_LENGTH, newRecord, NO_OUTPUT, paramsHash } from './record';
+import { createShelf } from './shelf';
+
+const COPY_SUFFIX = ' copy';
+const buildLock = (id) => `build/${id}`;
+
+/**
+ * The saved projects and everything that changes them. Each change reads the stored record afresh under one lock,
+ * which browser tabs share, so no change can undo another.
+ */
+export function createProjectStore({ storage, files, locks, pdf, newId }) {
+    const photos = createPhotoFiles(files);
+    const shelf = createShelf({ storage, files, photos });
+    const view = createProjectView();
+    const builds = new Map();
+    const locked = (work) => locks.run('projects', work);
+
+    async function current(id) {
+        const record = await shelf.read(id);
+        return record && shelf.withTrueOutput(record, await locks.isHeld(buildLock(id)));
+    }
+
+    async function existing(id) {
+        const record = await current(id);
+        if (!record) throw new UserError('This project was deleted');
+        return record;
+    }
+
+    /** Shows what is stored and tidies up to it. Tidying that fails is done again at the next change or launch. */
+    async function settle(id) {
+        const record = await current(id);
+        view.show(id, record);
+        await shelf.tidy(id, record).catch(() => {});
+    }
+
+    async function commit(record) {
+        await shelf.write(record);
+        view.show(record.id, record);
+    }
+
+    /** One change to one project. Its own outcome is what counts: settling cannot turn it into a failure. */
+    const change = (id, work) => locked(() => work().finally(() => settle(id).catch(() => {})));
+
+    const rebuildIndex = () => locked(shelf.rebuildIndex).catch(() => {});
+
+    async function load() {
+        let unreadable = 0;
+        await locked(async () => {
+            // A project that cannot be read is left exactly as it is.
+            for (const id of await shelf.allIds()) await settle(id).catch(() => unreadable++);
+        });
+        await rebuildIndex();
+        view.setStatus({ unreadable });
+    }
+
+    async function add(describe) {
+        const id = newId();
+        await change(id, async () => {
+            if ((await shelf.recordIds()).length >= PROJECT_LIMIT) {
+                throw new UserError(LIMIT_NOTICE.title, LIMIT_NOTICE.detail);
+            }
+            await commit(newRecord({ id, ...(await describe(photoFolder(id, newId()))) }));
+        });
+        await rebuildIndex();
+        return id;
+    }
+
+    const create = (prepared, { name, isExample }) =>
+        add(async (folder) => ({ name, isExample, photo: await photos.save(folder, prepared) }));
+
+    async function duplicate(sourceId) {
+        await saveEdits(sourceId);
+        return add(async (folder) => {
+            const { name, notes, params, isExample, photo } = await existing(sourceId);
+            const copyName = clip(name, NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
+            return { name: copyName, notes, params, isExample, photo: await photos.copy(photo, folder) };
+        });
+    }
+
+    const replacePhoto = (id, prepared) =>
+        change(id, async () => {
+            const record = await existing(id);
+            const photo = await photos.save(photoFolder(id, newId()), prepared);
+            await commit({ ...edited(record, { photo }), isExample: false });
+            builds.get(id)?.abort();
+        });
+
+    async function remove(id) {
+        builds.get(id)?.abort();
+        await change(id, async () => {
+            await shelf.erase(id);
+            view.show(id, null);
+        });
+        await rebuildIndex();
+    }
+
+    /** Saves all of a project's waiting edits as one, so a dragged slider does not queue up a write for each step. */
+    const saveEdits = (id) =>
+        locked(async () => {
+            const changes = view.unsavedEdits(id);
+            if (!changes) return;
+            try {
+                const record = await current(id);
+                if (record) await commit(edited(record, changes));
+                view.markSaved(id, changes);
+            } catch (error) {
+                view.markUnsaved(id, error);
+                throw error;
+            }
+            await settle(id).catch(() => {});
+        });
+
+    /** Takes any of `name`, `notes` and some `params`. They show at once, and stay, with the error, if saving fails. */
+    async function edit(id, changes) {
+        if (view.edit(id, changes)) builds.get(id)?.abort();
+        await saveEdits(id).catch(() => {});
+    }
+
+    /** Records how a build ended, unless an edit, replacement or delete has taken its place. */
+    const endBuild = (id, folder, output) =>
+        change(id, async () => {
+            const record = await current(id);
+            if (record?.output.folder !== folder) throw new Cancelled();
+            await commit({ ...record, output });
+        });
+
+    async function runBuild(id, folder, signal, onStep) {
+        const project = await change(id, async () => {
+            const record = await existing(id);
+            await commit({ ...record, output: { state: 'building', folder, files: [] } });
+            return record;
+        });
+        try {
+            const builtAt = new Date().toISOString();
+            const job = { folder, builtAt, files, pdf, pace: createPace(signal), signal, onStep };
+            const kit = await buildKit(project, await photos.picture(project.photo), job);
+            await endBuild(id, folder, {
+                state: 'ready',
+                folder,
+                builtAt,
+                paramsHash: paramsHash(project),
+                files: kit,
+            });
+        } catch (error) {
+            // On a full disk, the record can be written only once the partial files are gone.
+            await files.remove(folder).catch(() => {});
+            const cancelled = signal.aborted || error instanceof Cancelled;
+            const failed = { state: 'failed', files: [], error: explain(error, 'Build failed').title };
+            await endBuild(id, folder, cancelled ? NO_OUTPUT : failed).catch(() => {});
+            throw cancelled ? new Cancelled() : error;
+        }
+    }
+
+    /** Resolves once the output is ready. Throws Cancelled if it was cancelled or the project changed meanwhile. */
+    async function build(id, onStep = () => {}) {
+        builds.get(id)?.abort();
+        const controller = new AbortController();
+        builds.set(id, controller);
+        try {
+            await saveEdits(id);
+            await locks.run(buildLock(id), () => runBuild(id, buildFolder(id, newId()), controller.signal, onStep));
+        } finally {
+            if (builds.get(id) === controller) builds.delete(id);
+        }
+    }
+
+    const refresh = (id) => locked(() => settle(id)).catch(() => {});
+
+    return {
+        subscribe: view.subscribe,
+        snapshot: view.snapshot,
+        /** Follows what other browser tabs save, until the returned function is called. */
+        watch: () => storage.watch((key) => key?.startsWith(RECORD_PREFIX) && refresh(key.slice(RECORD_PREFIX.length))),
+        load,
+        refresh,
+        create,
+        duplicate,
+        replacePhoto,
+        remove,
+        edit,
+        build,
+        cancelBuild: (id) => builds.get(id)?.abort(),
+        picture: photos.picture,
+        thumbnail: photos.thumbnail,
+    };
+}

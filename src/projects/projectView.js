@@ -1,0 +1,59 @@
+import { edited, mergeChanges } from './record';
+
+/** What the screens see: the stored records, newest first, with edits that are still being saved laid over them. */
+export function createProjectView() {
+    const records = new Map();
+    const unsaved = new Map();
+    const listeners = new Set();
+    let snapshot = { projects: [], saveErrors: {}, unreadable: 0 };
+
+    const shown = (id) => (unsaved.has(id) ? edited(records.get(id), unsaved.get(id)) : records.get(id));
+
+    function publish(status) {
+        const projects = [...records.keys()]
+            .map(shown)
+            .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+        const next = { ...snapshot, ...status, projects };
+        // Saving an edit usually shows nothing new, and must not redraw the Editor a second time.
+        if (!status && JSON.stringify(next) === JSON.stringify(snapshot)) return;
+        snapshot = next;
+        listeners.forEach((listener) => listener());
+    }
+
+    const setSaveError = (id, error) =>
+        publish(snapshot.saveErrors[id] === error ? null : { saveErrors: { ...snapshot.saveErrors, [id]: error } });
+
+    return {
+        snapshot: () => snapshot,
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+        setStatus: publish,
+
+        show(id, record) {
+            if (record) {
+                records.set(id, record);
+            } else {
+                records.delete(id);
+                unsaved.delete(id);
+            }
+            publish();
+        },
+
+        /** Returns whether the changes make any difference. */
+        edit(id, changes) {
+            const before = shown(id);
+            if (!before || edited(before, changes) === before) return false;
+            unsaved.set(id, mergeChanges(unsaved.get(id), { ...changes, updatedAt: new Date().toISOString() }));
+            publish();
+            return true;
+        },
+        unsavedEdits: (id) => unsaved.get(id),
+        markSaved(id, changes) {
+            if (unsaved.get(id) === changes) unsaved.delete(id);
+            setSaveError(id, undefined);
+        },
+        markUnsaved: setSaveError,
+    };
+}

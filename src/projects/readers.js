@@ -1,0 +1,29 @@
+// How each field's text becomes a saved value. A reader returns { value } or { error }.
+import * as v from 'valibot';
+
+import { RANGES } from '../engine/params';
+import { readNumber } from '../utilities/typedNumber';
+import { nameSchema, notesSchema } from './record';
+
+const numberReader =
+    ({ min, max, decimals, unit }) =>
+    (text) => {
+        const value = readNumber(text, unit);
+        const range = `from ${min} to ${max}${unit ? ` ${unit}` : ''}`;
+        if (value === null) return { error: `Enter a number ${range}` };
+        if (value < min || value > max) return { error: `Must be ${range}` };
+        if (value !== Number(value.toFixed(decimals)))
+            return { error: `Use steps of ${(10 ** -decimals).toFixed(decimals)}` };
+        return { value };
+    };
+
+const textReader = (schema) => (text) => {
+    const { success, output, issues } = v.safeParse(schema, text);
+    return success ? { value: output } : { error: issues[0].message };
+};
+
+export const NUMBER_READERS = Object.fromEntries(
+    Object.entries(RANGES).map(([key, range]) => [key, numberReader(range)]),
+);
+
+export const TEXT_READERS = { name: textReader(nameSchema), notes: textReader(notesSchema) };
