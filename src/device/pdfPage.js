@@ -12,7 +12,8 @@ try {
     const pdf = await pdfjsLib.getDocument({ data, isEvalSupported: false }).promise;
     for (let number = 1; number <= pdf.numPages; number++) {
         const page = await pdf.getPage(number);
-        const viewport = page.getViewport({ scale: 2.5 });
+        const pixels = Math.min(1600, 2 * devicePixelRatio * Math.max(300, Math.min(900, innerWidth - 20)));
+        const viewport = page.getViewport({ scale: pixels / page.view[2] });
         const canvas = Object.assign(document.createElement('canvas'), { width: viewport.width, height: viewport.height });
         await page.render({ canvasContext: canvas.getContext('2d'), viewport, intent: 'print' }).promise;
         const { items } = await page.getTextContent();

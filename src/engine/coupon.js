@@ -1,3 +1,5 @@
+import { band, fan, sequence } from './strips';
+
 export const COUPON = { steps: 21, stepMm: 5, heightMm: 20 };
 
 export const couponSteps = ({ minThkMm, maxThkMm }) =>
@@ -19,16 +21,13 @@ export function couponMesh(params) {
             [toMm, thicknessMm],
         ]),
     ];
-    const n = outline.length;
-    const indices = [];
-    for (let k = 0; k < n; k++) {
-        const next = (k + 1) % n;
-        indices.push(k, next, n + next, k, n + next, n + k);
-        // The corner under the thickest step sees the whole outline, so each cap is a fan from it.
-        if (k > 0 && next > 0) indices.push(0, next, k, n, n + k, n + next);
-    }
+    // The outline's vertices at each end, closed by repeating the first.
+    const near = sequence(outline.length + 1, (k) => k % outline.length);
+    const far = near.map((vertex) => vertex + outline.length);
+    // The corner under the thickest step sees the whole outline, so each cap is a fan from it.
+    const cap = (ring) => fan(ring[0], ring.slice(1, -1));
     return {
         positions: Float32Array.from([0, COUPON.heightMm].flatMap((y) => outline.flatMap(([x, z]) => [x, y, z]))),
-        indices: Uint32Array.from(indices),
+        strips: [band(far, near), ...cap([...near].reverse()), ...cap(far)],
     };
 }

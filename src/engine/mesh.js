@@ -1,6 +1,7 @@
 // The closed panel. Its vertices are the front grid, top row first, then the rim of the back. Seen from +Z with Y up
 // the front shows the picture; X is centred, and the back's two side edges lie on Z = 0.
 import { arcOf } from './sizing';
+import { band, fan, sequence } from './strips';
 
 const rimLength = ({ gridW, gridH }) => 2 * (gridW + gridH - 2);
 
@@ -63,52 +64,32 @@ export function meshPositions(relief, params) {
     return positions;
 }
 
-function joinFront(indices, gridW, gridH) {
-    let at = 0;
-    for (let start = 0, lastRow = (gridH - 1) * gridW; start < lastRow; start += gridW) {
-        for (let vertex = start, end = start + gridW - 1; vertex < end; vertex++, at += 6) {
-            const below = vertex + gridW;
-            indices[at] = indices[at + 3] = vertex;
-            indices[at + 1] = below;
-            indices[at + 2] = indices[at + 4] = below + 1;
-            indices[at + 5] = vertex + 1;
-        }
+function frontStrip(row, gridW) {
+    const strip = new Uint32Array(2 * gridW);
+    for (let at = 0, vertex = row * gridW, end = vertex + gridW; vertex < end; vertex++, at += 2) {
+        strip[at] = vertex;
+        strip[at + 1] = vertex + gridW;
     }
-    return at;
+    return strip;
 }
 
-/** Triangles, counter-clockwise seen from outside. They depend on the grid alone. */
-export function meshIndices(grid) {
+/** The front, the walls and the back as triangle strips. They depend on the grid alone. */
+export function meshStrips(grid) {
     const { gridW, gridH } = grid;
-    const indices = new Uint32Array(3 * meshCounts(grid).triangles);
-    let at = joinFront(indices, gridW, gridH);
-    const add = (a, b, c) => {
-        indices[at++] = a;
-        indices[at++] = b;
-        indices[at++] = c;
-    };
-
     const rim = rimOf(grid);
+    const front = (k) => rim[k % rim.length];
     const back = (k) => gridW * gridH + (k % rim.length);
-    rim.forEach((vertex, k) => {
-        add(vertex, rim[(k + 1) % rim.length], back(k + 1));
-        add(vertex, back(k + 1), back(k));
-    });
-
-    // The back is one strip for each column. The end strips fan out to meet every vertex of their side wall.
     const topRight = gridW - 1;
     const bottomLeft = 2 * topRight + gridH - 1;
-    const top = (column) => back(column);
-    const bottom = (column) => back(bottomLeft - column);
-    for (let column = 0; column < topRight; column++) {
-        if (column < topRight - 1) add(top(column), top(column + 1), bottom(column + 1));
-        if (column > 0) add(top(column), bottom(column + 1), bottom(column));
-    }
-    for (let k = 0; k < gridH - 1; k++) {
-        add(top(topRight - 1), back(topRight + k), back(topRight + k + 1));
-        add(bottom(1), back(bottomLeft + k), back(bottomLeft + k + 1));
-    }
-    return indices;
+    const alongBack = (from, length, step = 1) => sequence(length, (i) => back(from + step * i));
+    return [
+        ...sequence(gridH - 1, (row) => frontStrip(row, gridW)),
+        band(sequence(rim.length + 1, back), sequence(rim.length + 1, front)),
+        // The back has two triangles for each column. Its end columns fan out to meet every vertex of their side wall.
+        band(alongBack(bottomLeft - 1, gridW - 2, -1), alongBack(1, gridW - 2)),
+        ...fan(back(topRight - 1), alongBack(topRight, gridH + 1)),
+        ...fan(back(bottomLeft - 1), alongBack(bottomLeft, gridH + 1)),
+    ];
 }
 
 function extent(positions, axis) {

@@ -21,9 +21,7 @@ function gridLines(lengthMm, samples, border) {
 export function makeRelief(grays, size, params) {
     const { gridW, gridH } = size;
     const { minThkMm, maxThkMm } = params;
-    const thickness = applyTone(grays, params);
-    const range = maxThkMm - minThkMm;
-    for (let i = 0, end = thickness.length; i < end; i++) thickness[i] = minThkMm + (1 - thickness[i]) * range;
+    const thickness = applyTone(grays, params, maxThkMm, minThkMm);
     if (params.flipH) mirrorRows(thickness, gridW);
 
     const across = gridLines(size.widthMm, gridW, params.border);

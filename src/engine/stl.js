@@ -1,3 +1,5 @@
+import { triangleCount } from './strips';
+
 const HEADER = 'Lithophane Maker binary STL, millimetres';
 const HEADER_BYTES = 84;
 const TRIANGLE_BYTES = 50;
@@ -12,30 +14,62 @@ function header(triangles) {
     return bytes;
 }
 
-/** Writes every second triangle from `first`, one for each 25 floats, starting at float `at`. */
-function writeAlternate(floats, at, positions, indices, first, end) {
+/** Writes a strip's triangles from `first` up to `end`, one for each 25 floats, starting at float `at`. */
+function writeStrip(floats, at, positions, strip, first, end) {
     const { sqrt } = Math;
-    for (let i = 3 * first, stop = 3 * end; i < stop; i += 6, at += 25) {
-        const a = 3 * indices[i];
-        const b = 3 * indices[i + 1];
-        const c = 3 * indices[i + 2];
-        const ax = (floats[at + 3] = positions[a]);
-        const ay = (floats[at + 4] = positions[a + 1]);
-        const az = (floats[at + 5] = positions[a + 2]);
-        const ux = (floats[at + 6] = positions[b]) - ax;
-        const uy = (floats[at + 7] = positions[b + 1]) - ay;
-        const uz = (floats[at + 8] = positions[b + 2]) - az;
-        const vx = (floats[at + 9] = positions[c]) - ax;
-        const vy = (floats[at + 10] = positions[c + 1]) - ay;
-        const vz = (floats[at + 11] = positions[c + 2]) - az;
+    let [ax, ay, az] = positions.subarray(3 * strip[first], 3 * strip[first] + 3);
+    let [bx, by, bz] = positions.subarray(3 * strip[first + 1], 3 * strip[first + 1] + 3);
+    let ux = bx - ax;
+    let uy = by - ay;
+    let uz = bz - az;
+    let turn = first & 1 ? -1 : 1;
+    for (let k = first + 2, stop = end + 2; k < stop; k++, at += 25) {
+        const c = 3 * strip[k];
+        const cx = (floats[at + 9] = positions[c]);
+        const cy = (floats[at + 10] = positions[c + 1]);
+        const cz = (floats[at + 11] = positions[c + 2]);
+        const aAt = turn > 0 ? at + 3 : at + 6;
+        const bAt = turn > 0 ? at + 6 : at + 3;
+        floats[aAt] = ax;
+        floats[aAt + 1] = ay;
+        floats[aAt + 2] = az;
+        floats[bAt] = ax = bx;
+        floats[bAt + 1] = ay = by;
+        floats[bAt + 2] = az = bz;
+        const vx = cx - bx;
+        const vy = cy - by;
+        const vz = cz - bz;
         const nx = uy * vz - uz * vy;
         const ny = uz * vx - ux * vz;
         const nz = ux * vy - uy * vx;
-        const length = sqrt(nx * nx + ny * ny + nz * nz);
+        const length = turn * sqrt(nx * nx + ny * ny + nz * nz);
         floats[at] = nx / length;
         floats[at + 1] = ny / length;
         floats[at + 2] = nz / length;
+        bx = cx;
+        by = cy;
+        bz = cz;
+        ux = vx;
+        uy = vy;
+        uz = vz;
+        turn = -turn;
     }
+}
+
+/** Returns a function that writes the mesh's next `count` triangles into every second record. */
+function createWriter({ positions, strips }) {
+    let strip = 0;
+    let first = 0;
+    return (floats, start, count) => {
+        for (let written = 0; written < count;) {
+            const whole = strips[strip].length - 2;
+            const end = Math.min(whole, first + count - written);
+            writeStrip(floats, start + 25 * written, positions, strips[strip], first, end);
+            written += end - first;
+            first = end % whole;
+            if (first === 0) strip++;
+        }
+    };
 }
 
 /**
@@ -45,18 +79,19 @@ function writeAlternate(floats, at, positions, indices, first, end) {
  * second one is aligned for it. The even records are written to a staging buffer and copied two bytes along, which
  * aligns the gaps between them for the odd ones. Every platform that the app runs on is little-endian.
  */
-export function* stlChunks({ positions, indices }) {
-    const triangles = indices.length / 3;
+export function* stlChunks(mesh) {
+    const triangles = triangleCount(mesh.strips);
     yield header(triangles);
+    const write = createWriter(mesh);
     const pairs = Math.ceil(Math.min(triangles, TRIANGLES_PER_CHUNK) / 2);
     const staged = new Float32Array(25 * pairs);
     const joined = new Float32Array(25 * pairs + 1);
     const bytes = new Uint8Array(joined.buffer, 2);
-    for (let first = 0; first < triangles; first += TRIANGLES_PER_CHUNK) {
-        const end = Math.min(triangles, first + TRIANGLES_PER_CHUNK);
-        writeAlternate(staged, 0, positions, indices, first, end);
+    for (let left = triangles; left > 0; left -= TRIANGLES_PER_CHUNK) {
+        const count = Math.min(left, TRIANGLES_PER_CHUNK);
+        write(staged, 0, Math.ceil(count / 2));
         bytes.set(new Uint8Array(staged.buffer));
-        writeAlternate(joined, 13, positions, indices, first + 1, end);
-        yield bytes.subarray(0, TRIANGLE_BYTES * (end - first));
+        write(joined, 13, Math.floor(count / 2));
+        yield bytes.subarray(0, TRIANGLE_BYTES * count);
     }
 }

@@ -1,16 +1,22 @@
 const PIXELS_PER_SLICE = 200_000;
 
-/** Gray levels (0 to 255) to lightness (0 to 1): contrast and brightness, then gamma, then inversion. */
-export function applyTone(grays, { brightness, contrast, gamma, invert }) {
-    const lightness = new Float32Array(grays.length);
+/**
+ * Applies contrast and brightness, then gamma, then inversion to gray levels from 0 to 255. The result runs from `dark`
+ * for black to `light` for white.
+ */
+export function applyTone(grays, { brightness, contrast, gamma, invert }, dark, light) {
+    const toned = new Float32Array(grays.length);
+    const gain = contrast / 255;
+    const lift = 0.5 - 0.5 * contrast + brightness;
     const exponent = 1 / gamma;
+    const from = invert ? light : dark;
+    const span = invert ? dark - light : light - dark;
     const { pow } = Math;
     for (let i = 0, end = grays.length; i < end; i++) {
-        let v = (grays[i] / 255 - 0.5) * contrast + 0.5 + brightness;
-        v = v <= 0 ? 0 : v >= 1 ? 1 : exponent === 1 ? v : pow(v, exponent);
-        lightness[i] = invert ? 1 - v : v;
+        const v = grays[i] * gain + lift;
+        toned[i] = from + span * (v <= 0 ? 0 : v >= 1 ? 1 : pow(v, exponent));
     }
-    return lightness;
+    return toned;
 }
 
 export function mirrorRows(values, width) {
@@ -24,7 +30,7 @@ function lookUp(source, table, target) {
 /** Slices of work that give the whole picture with its tone and flip applied, in 8 bits. */
 export function* adjustPicture({ data, width, height }, params) {
     const levels = Uint8Array.from({ length: 256 }, (_, level) => level);
-    const table = Uint8Array.from(applyTone(levels, params), (v) => Math.round(v * 255));
+    const table = Uint8Array.from(applyTone(levels, params, 0, 255), Math.round);
     const adjusted = new Uint8Array(data.length);
     const step = width * Math.ceil(PIXELS_PER_SLICE / width);
     for (let at = 0; at < data.length; at += step) {

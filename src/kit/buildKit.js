@@ -1,7 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import { couponMesh } from '../engine/coupon';
-import { boundingBox, meshCounts, meshIndices, meshPositions } from '../engine/mesh';
+import { boundingBox, meshCounts, meshPositions, meshStrips } from '../engine/mesh';
 import { makeRelief, midSection } from '../engine/relief';
 import { sampleGrid } from '../engine/sampling';
 import { exportSize, heightProblem } from '../engine/sizing';
@@ -26,11 +26,11 @@ function* modelSlices(picture, size, params) {
     yield;
     const positions = meshPositions(relief, params);
     yield;
-    const indices = meshIndices(size);
+    const strips = meshStrips(size);
     yield;
     const { widthMm, heightMm, gridW, gridH, spacingMm } = size;
     const stats = { widthMm, heightMm, gridW, gridH, spacingMm, ...meshCounts(size), bbox: boundingBox(positions) };
-    return { mesh: { positions, indices }, section: midSection(relief), stats };
+    return { mesh: { positions, strips }, section: midSection(relief), stats };
 }
 
 async function checkSpace(files, size, picture) {

@@ -28,8 +28,8 @@ function drawRow(doc, y, cells, weight) {
 
 function drawPlot(doc, y, { height, fontSize, outline, lines, labels }) {
     const path = outline.map(([px, py], i) => ({ op: i ? 'l' : 'm', c: [LEFT + px, y + py] }));
-    doc.setFillColor(PLOT_INK.fill).setDrawColor(PLOT_INK.outline).setLineJoin('round').path(path).fillStroke();
     for (const [x1, y1, x2, y2, ink] of lines) doc.setDrawColor(ink).line(LEFT + x1, y + y1, LEFT + x2, y + y2);
+    doc.setFillColor(PLOT_INK.fill).setDrawColor(PLOT_INK.outline).setLineJoin('round').path(path).fillStroke();
     doc.setFont('helvetica', 'normal').setFontSize(fontSize).setTextColor(PLOT_INK.text);
     for (const label of labels) doc.text(label.text, LEFT + label.x, y + label.y, { align: label.align });
     return y + height + 6;

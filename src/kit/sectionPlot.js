@@ -52,8 +52,8 @@ export function plotSvg({ width, height, fontSize, outline, lines, labels }, fon
     const font = `font-family="${fontFamily}" font-size="${fontSize}" fill="${PLOT_INK.text}"`;
     return [
         `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">`,
-        `<polygon points="${points}" fill="${PLOT_INK.fill}" stroke="${PLOT_INK.outline}" stroke-linejoin="round"/>`,
         ...lines.map(([x1, y1, x2, y2, ink]) => `<line x1="${x1}" y1="${y1}" x2="${x2}" y2="${y2}" stroke="${ink}"/>`),
+        `<polygon points="${points}" fill="${PLOT_INK.fill}" stroke="${PLOT_INK.outline}" stroke-linejoin="round"/>`,
         ...labels.map(
             ({ text, x, y, align }) => `<text x="${x}" y="${y}" text-anchor="${ANCHORS[align]}" ${font}>${text}</text>`,
         ),

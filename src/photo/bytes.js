@@ -1,3 +1,7 @@
+import { Buffer } from 'buffer';
+
+export const asBuffer = (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+
 export const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 
 export const asciiAt = (bytes, at, length = 4) => String.fromCharCode(...bytes.subarray(at, at + length));

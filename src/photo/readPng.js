@@ -1,11 +1,9 @@
-import { Buffer } from 'buffer';
 import { PNG } from 'pngjs/browser';
 
 import { nextTask } from '../utilities/pacing';
+import { asBuffer } from './bytes';
 
 const SLICES = 60;
-
-const asBuffer = (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 
 /**
  * A decoder's PNG as RGBA from 0 to `white`, fed to pngjs in slices so that progress moves. 16-bit samples stay whole:

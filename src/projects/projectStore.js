@@ -154,8 +154,9 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
             await files.remove(folder).catch(() => {});
             const cancelled = signal.aborted || error instanceof Cancelled;
             const failed = { state: 'failed', files: [], error: explain(error, 'Build failed').title };
-            await endBuild(id, folder, cancelled ? NO_OUTPUT : failed).catch(() => {});
-            throw cancelled ? new Cancelled() : error;
+            const ending = await endBuild(id, folder, cancelled ? NO_OUTPUT : failed).catch((thrown) => thrown);
+            // Another tab's edit removes the files under a build, which is then no failure of its own.
+            throw cancelled || ending instanceof Cancelled ? new Cancelled() : error;
         }
     }
 

@@ -3,7 +3,7 @@ const NUMBER = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 /** The number in a field's text, or null. Reads what the world's keypads type, with or without the field's unit. */
 export function readNumber(text, unit = '') {
     const plain = text
-        .normalize('NFKC')
+        .replace(/[\uff01-\uff5e\u339c]/g, (fullWidth) => fullWidth.normalize('NFKC'))
         .replace(/[\u200b-\u200f\ufeff]/g, '')
         .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => digit.charCodeAt(0) & 15)
         .replace(/[\u2212\u2013]/, '-')
