@@ -1,0 +1,21 @@
+import { StyleSheet, View } from 'react-native';
+
+import Copy from './Copy';
+
+/** A read-only value beside its label. */
+export default function Fact({ label, value, testID }) {
+    return (
+        <View accessible style={styles.line}>
+            <Copy style={styles.label}>{label}</Copy>
+            <Copy kind="strong" testID={testID} style={styles.value}>
+                {value}
+            </Copy>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: { columnGap: 10, flexDirection: 'row', flexWrap: 'wrap' },
+    label: { flexShrink: 1 },
+    value: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
+});

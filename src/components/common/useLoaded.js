@@ -1,0 +1,20 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+/** { value } or { error } from `load`, which runs again whenever `key` changes. Both are unset while it runs. */
+export default function useLoaded(key, load) {
+    const [result, setResult] = useState({});
+    const start = useEffectEvent(load);
+
+    useEffect(() => {
+        let wanted = true;
+        start().then(
+            (value) => wanted && setResult({ key, value }),
+            (error) => wanted && setResult({ key, error }),
+        );
+        return () => {
+            wanted = false;
+        };
+    }, [key]);
+
+    return result.key === key ? result : {};
+}

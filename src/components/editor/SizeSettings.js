@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+
+import { tick } from '../../device/haptics';
+import { isArc, SHAPES } from '../../engine/params';
+import { heightText, validWidths } from '../../engine/sizing';
+import { mm, mmRange } from '../../utilities/format';
+import Fact from '../common/Fact';
+import Group from '../common/Group';
+import Segmented from '../common/Segmented';
+import NumberSetting from './NumberSetting';
+import WidthProblem from './WidthProblem';
+
+const SHAPE_OPTIONS = Object.entries(SHAPES).map(([shape, { label }]) => [shape, label]);
+
+/** `size` is for the width as typed, and null while that is unreadable. */
+export default function SizeSettings({ form, photo, params, size, onReplace }) {
+    const widths = useMemo(() => validWidths(photo), [photo]);
+    const show = (text) => (size ? text(size) : '–');
+
+    function chooseShape(shape) {
+        tick();
+        form.save({ shape });
+    }
+
+    return (
+        <Group>
+            <NumberSetting
+                form={form}
+                name="widthMm"
+                label="Width"
+                value={params.widthMm}
+                step={1}
+                band={widths}
+                hint={widths && `${mmRange(widths)} for this photo`}
+            />
+            <Fact label="Height" testID="height" value={show(({ heightMm }) => `${heightText(heightMm)} mm`)} />
+            <WidthProblem
+                photo={photo}
+                widthMm={size?.widthMm ?? params.widthMm}
+                onWidth={(widthMm) => form.setNumber('widthMm', widthMm)}
+                onReplace={onReplace}
+            />
+            <Segmented label="Shape" options={SHAPE_OPTIONS} value={params.shape} onChange={chooseShape} />
+            {isArc(params.shape) && (
+                <>
+                    <Fact label="Developed width" value={show(({ widthMm }) => mm(widthMm))} />
+                    <Fact
+                        label="Bounding width"
+                        value={show(({ largestBox }) => `up to ${mm(Math.ceil(largestBox.x * 10) / 10)}`)}
+                    />
+                </>
+            )}
+        </Group>
+    );
+}

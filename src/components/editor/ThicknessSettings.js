@@ -1,0 +1,19 @@
+import { BORDER_MM } from '../../engine/relief';
+import Group from '../common/Group';
+import Toggle from '../common/Toggle';
+import NumberSetting from './NumberSetting';
+
+export default function ThicknessSettings({ form, params }) {
+    return (
+        <Group heading="Thickness">
+            <NumberSetting form={form} name="minThkMm" label="Minimum thickness" value={params.minThkMm} />
+            <NumberSetting form={form} name="maxThkMm" label="Maximum thickness" value={params.maxThkMm} />
+            <Toggle
+                label="Border"
+                hint={`${BORDER_MM} mm all round, at maximum thickness`}
+                value={params.border}
+                onChange={(border) => form.save({ border })}
+            />
+        </Group>
+    );
+}

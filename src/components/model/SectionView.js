@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import { SvgXml } from 'react-native-svg';
+
+import { midSection } from '../../engine/relief';
+import { plotSvg, sectionPlot } from '../../kit/sectionPlot';
+import { fonts, shared } from '../../styles/theme';
+
+export default function SectionView({ box, preview: { relief, params } }) {
+    // A plot much taller than it is wide would show only spikes.
+    const size = { width: box.width, height: Math.min(box.height, box.width) };
+    const plot = sectionPlot(midSection(relief), params, { ...size, fontSize: 13 });
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label="Section: thickness across the width at mid-height, in mm"
+            style={[shared.fill, { justifyContent: 'center' }]}
+        >
+            <SvgXml xml={plotSvg(plot, fonts.regular)} {...size} />
+        </View>
+    );
+}

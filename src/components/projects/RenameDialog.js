@@ -1,0 +1,28 @@
+import { useForm } from 'react-hook-form';
+
+import { TEXT_READERS } from '../../projects/readers';
+import ConfirmDialog from '../common/ConfirmDialog';
+import Field from '../common/Field';
+import { useStore } from './ProjectsProvider';
+
+export default function RenameDialog({ project, onClose }) {
+    const store = useStore();
+    const { control, handleSubmit } = useForm({ mode: 'onChange', defaultValues: { name: project.name } });
+    const save = handleSubmit(({ name }) => {
+        store.edit(project.id, { name: TEXT_READERS.name(name).value });
+        onClose();
+    });
+    return (
+        <ConfirmDialog title="Rename project" confirmLabel="Save" onConfirm={save} onCancel={onClose}>
+            <Field
+                control={control}
+                name="name"
+                label="Name"
+                read={TEXT_READERS.name}
+                autoFocus
+                selectTextOnFocus
+                onSubmitEditing={save}
+            />
+        </ConfirmDialog>
+    );
+}

@@ -1,0 +1,31 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { sweepCache } from '../../device/cache';
+import pickers from '../../device/pickers';
+import useLoaded from '../common/useLoaded';
+import { useStore } from './ProjectsProvider';
+
+/** Loads the projects, then hands `onParkedPick` any photo that was picked while Android had closed the app. */
+export default function useLaunch(onParkedPick) {
+    const store = useStore();
+    const [attempt, setAttempt] = useState(0);
+    const { value: loaded, error } = useLoaded(attempt, async () => {
+        sweepCache();
+        await store.load();
+        return true;
+    });
+
+    const resume = useEffectEvent(async () => {
+        const parked = await pickers.resume();
+        if (parked) onParkedPick(parked);
+    });
+    useEffect(() => {
+        if (!loaded) return undefined;
+        resume();
+        const subscription = AppState.addEventListener('change', (state) => state === 'active' && resume());
+        return () => subscription.remove();
+    }, [loaded]);
+
+    return { loaded, error, retry: () => setAttempt(attempt + 1) };
+}

@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import Button from '../components/common/Button';
+import Copy from '../components/common/Copy';
+import IconButton from '../components/common/IconButton';
+import Notice from '../components/common/Notice';
+import Screen from '../components/common/Screen';
+import Spinner from '../components/common/Spinner';
+import useAction from '../components/common/useAction';
+import DeleteDialog from '../components/projects/DeleteDialog';
+import EmptyList from '../components/projects/EmptyList';
+import ImportSheet from '../components/projects/ImportSheet';
+import ProjectCard from '../components/projects/ProjectCard';
+import { useProjects, useStore } from '../components/projects/ProjectsProvider';
+import RenameDialog from '../components/projects/RenameDialog';
+import SaveNotice from '../components/projects/SaveNotice';
+import useLaunch from '../components/projects/useLaunch';
+import useProjectMenu from '../components/projects/useProjectMenu';
+import pickers from '../device/pickers';
+import { isFull, LIMIT_NOTICE, PROJECT_LIMIT, projectCount } from '../projects/limit';
+import { palette, shared } from '../styles/theme';
+import { explain } from '../utilities/errors';
+
+export default function Projects({ navigation }) {
+    const store = useStore();
+    const snapshot = useProjects((whole) => whole);
+    const { projects, unreadable } = snapshot;
+    const [{ importing, renaming, deleting }, setDialog] = useState({});
+    const duplicating = useAction();
+    const launch = useLaunch((parked) => setDialog({ importing: parked }));
+    const taken = projectCount(snapshot);
+    const atLimit = isFull(snapshot);
+
+    const close = () => setDialog({});
+    const addProject = () => setDialog({ importing: {} });
+    const addExample = () => setDialog({ importing: { isExample: true, pick: pickers.example } });
+    function open(id) {
+        close();
+        navigation.navigate('Editor', { id });
+    }
+    const showMenu = useProjectMenu(atLimit, {
+        Rename: (project) => setDialog({ renaming: project }),
+        Duplicate: ({ id }) => duplicating.run(() => store.duplicate(id)),
+        Delete: (project) => setDialog({ deleting: project }),
+    });
+
+    const retry = <Button label="Try again" onPress={launch.retry} />;
+    return (
+        <Screen title="Projects" action={{ icon: 'info', label: 'About', onPress: () => navigation.navigate('About') }}>
+            <ScrollView contentContainerStyle={[shared.page, styles.list]}>
+                {launch.error && <Notice {...explain(launch.error, 'Your projects could not be read')}>{retry}</Notice>}
+                {!launch.error && !launch.loaded && <Spinner label="Loading projects" />}
+                {launch.loaded && (
+                    <>
+                        <Copy kind="strong" style={styles.tally}>{`${taken}/${PROJECT_LIMIT}`}</Copy>
+                        {atLimit && <Notice {...LIMIT_NOTICE} />}
+                        {unreadable > 0 && (
+                            <Notice
+                                title={`${unreadable} of your projects could not be opened`}
+                                detail="Nothing was deleted. A newer version of this app may be needed."
+                            >
+                                {retry}
+                            </Notice>
+                        )}
+                        {duplicating.error && (
+                            <Notice {...explain(duplicating.error, 'The project could not be duplicated')} />
+                        )}
+                        {projects.map(({ id }) => (
+                            <SaveNotice key={id} id={id} />
+                        ))}
+                        {projects.map((project) => (
+                            <ProjectCard
+                                key={project.id}
+                                project={project}
+                                onOpen={() => open(project.id)}
+                                onMenu={() => showMenu(project)}
+                            />
+                        ))}
+                        {taken === 0 && <EmptyList onNew={addProject} onExample={addExample} />}
+                    </>
+                )}
+            </ScrollView>
+            {launch.loaded && taken > 0 && (
+                <IconButton
+                    icon="add"
+                    label="New project"
+                    size={34}
+                    colour={palette.white}
+                    disabled={atLimit}
+                    style={styles.add}
+                    onPress={addProject}
+                />
+            )}
+            {importing && <ImportSheet {...importing} onDone={open} onCancel={close} />}
+            {renaming && <RenameDialog project={renaming} onClose={close} />}
+            {deleting && <DeleteDialog project={deleting} onDeleted={close} onCancel={close} />}
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    list: { flexGrow: 1, gap: 10, paddingBottom: 104 },
+    tally: { color: palette.slate, textAlign: 'right' },
+    add: {
+        backgroundColor: palette.raspberry,
+        borderRadius: 35,
+        bottom: 20,
+        boxShadow: '0 4px 8px rgba(0, 0, 0, 0.25)',
+        height: 70,
+        position: 'absolute',
+        right: 20,
+        width: 70,
+    },
+});
