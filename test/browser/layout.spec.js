@@ -1,0 +1,69 @@
+import { cardFile, expect, test } from './app';
+
+const NAME = 'W'.repeat(60);
+
+/** Controls with no name or too small to tap, and anything that sticks out sideways. */
+function layoutFaults() {
+    const isShown = (element) => element.checkVisibility() && element.getBoundingClientRect().width > 0;
+    const controls = [
+        ...document.querySelectorAll('button, input, textarea, [role=radio], [role=switch], [role=slider]'),
+    ];
+    const texts = [...document.querySelectorAll('[dir=auto]')];
+    const box = (element) => element.getBoundingClientRect();
+    return [
+        ...controls.filter(
+            (each) => !each.getAttribute('aria-label') || Math.min(box(each).width, box(each).height) < 43.5,
+        ),
+        ...[...controls, ...texts].filter((each) => box(each).left < 0 || box(each).right > window.innerWidth + 0.5),
+    ]
+        .filter(isShown)
+        .map((each) => each.outerHTML.slice(0, 200));
+}
+
+for (const textScale of [1, 1.6]) {
+    test(`every screen holds at 320 points, with a 60-character name and text at ${textScale}×`, async ({
+        app,
+        page,
+    }) => {
+        async function check(landmark) {
+            await landmark.waitFor();
+            // A browser has no system text size, so this enlarges each text as a phone would.
+            await page.evaluate((scale) => {
+                for (const text of document.querySelectorAll('div[dir=auto]:not([data-scaled])')) {
+                    text.style.fontSize = `${scale * parseFloat(getComputedStyle(text).fontSize)}px`;
+                    text.dataset.scaled = 'yes';
+                }
+            }, textScale);
+            expect(await page.evaluate(layoutFaults)).toEqual([]);
+        }
+        await page.setViewportSize({ width: 320, height: 568 });
+        await check(app.button('Try example'));
+        await app.tap('New project');
+        await check(app.button('Photos'));
+        await app.choose(cardFile(900, 150, `${NAME}.png`));
+        await check(app.button('Use 120 mm'));
+        await app.tap('Use 120 mm');
+        await app.radio('90°').click();
+        for (const [screen, landmark] of [
+            ['Inspect', app.button('Edge')],
+            ['Notes', app.field('Name')],
+            ['About', app.text('Units and axes')],
+            ['Build', app.button('Share ZIP')],
+        ]) {
+            await check(app.button(screen));
+            await app.tap(screen);
+            await check(landmark);
+            await app.tap('Back');
+        }
+        await app.tap('Back');
+        await check(app.button(`Open ${NAME}`));
+    });
+}
+
+test('the focused field stays in view when a keyboard takes the room', async ({ app, page }) => {
+    await app.create();
+    await app.field('Gamma').click();
+    await page.setViewportSize({ width: 390, height: 420 });
+    await expect(page.getByTestId('view-Tone')).toBeHidden();
+    await expect(app.field('Gamma')).toBeInViewport({ ratio: 1 });
+});

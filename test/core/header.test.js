@@ -1,0 +1,90 @@
+import * as fc from 'fast-check';
+
+import { checkFileSize, checkHeader } from '../../src/photo/header';
+import { UserError } from '../../src/utilities/errors';
+import { bmp, gif, heif, webp } from '../support/headers';
+import { bytesOf, card, jpegOf, pngOf, u32, withExif, withSegment } from '../support/pictures';
+import { withChunk } from '../support/pngChunk.mjs';
+
+const jpeg = jpegOf(card(40, 30));
+const png = pngOf(card(40, 30));
+const pngClaiming = (width, height) => bytesOf(png.subarray(0, 16), u32(width), u32(height), png.subarray(24));
+const chunk = (type) => bytesOf(u32(0), type, u32(0));
+const apng = bytesOf(
+    withChunk(png, 'acTL', Array(8).fill(0)).subarray(0, -12),
+    chunk('fcTL'),
+    chunk('fdAT'),
+    chunk('IEND'),
+);
+const withThumbnail = withSegment(jpeg, 0xe1, bytesOf('Exif\0\0', jpegOf(card(8, 8))));
+
+const STILLS = [
+    ['JPEG', jpeg, 40, 30],
+    ['JPEG whose EXIF states another size', withExif(jpeg, { statedSize: [9000, 9000] }), 40, 30],
+    ['JPEG with a thumbnail', withThumbnail, 40, 30],
+    ['JPEG with a gain map', bytesOf(jpeg, jpegOf(card(8, 8))), 40, 30],
+    ['JPEG with a motion clip', bytesOf(jpeg, u32(16), 'ftypmp42', [0xff, 0xda, 0xd9, 1]), 40, 30],
+    ['PNG', png, 40, 30],
+    ['PNG of exactly 40 megapixels', pngClaiming(8000, 5000), 8000, 5000],
+    ['GIF', gif(1), 1, 1],
+    ['WebP', webp(400, 300), 400, 300],
+    ['BMP stored top down', bmp(200, -150), 200, 150],
+    ['tiled HEIC', heif(['heic', 'mif1'], 400, 300), 400, 300],
+    ['AVIF', heif(['avif', 'mif1'], 400, 300), 400, 300],
+];
+
+const refusal = (message, detail) => expect.objectContaining({ message, detail: expect.stringContaining(detail) });
+
+test.each(STILLS)('%s is a still', (_, bytes, width, height) => {
+    expect(checkHeader(bytes)).toMatchObject({ width, height });
+});
+
+test.each([
+    ['a PNG one row over', pngClaiming(8000, 5001), '40.1 megapixels; the limit is 40'],
+    ['a 48 MP HEIC', heif(['heic'], 8064, 6048), '48.8 megapixels; the limit is 40'],
+    ['a BMP', bmp(10000, 5000), '50 megapixels'],
+])('%s is too large', (_, bytes, detail) => {
+    expect(() => checkHeader(bytes)).toThrow(refusal('Image too large', detail));
+});
+
+test('40 MB is the largest file', () => {
+    expect(() => checkFileSize(40_000_000)).not.toThrow();
+    expect(() => checkFileSize(40_000_001)).toThrow(refusal('Image too large', '40.1 MB; the limit is 40'));
+});
+
+test.each([
+    ['an animated GIF', gif(2), 'animated'],
+    ['an animated PNG', apng, 'animated'],
+    ['an animated WebP', webp(4, 3, { animated: true }), 'animated'],
+    ['an AVIF sequence', heif(['avis', 'avif'], 4, 3), 'animated'],
+    ['a HEIF sequence', heif(['heic', 'msf1'], 4, 3), 'animated'],
+    ['an empty file', bytesOf(), 'empty'],
+    ['a TIFF or RAW file', bytesOf('II*\0', u32(8)), 'TIFF and RAW'],
+    ['an SVG', bytesOf('<svg xmlns="http://www.w3.org/2000/svg"/>'), 'is not a JPEG'],
+    ['text that starts like a BMP', bytesOf('BMX bikes are for sale at the shop'), 'is not a JPEG'],
+    ['a picture with no pixels', pngClaiming(0, 30), 'damaged'],
+    ['half a JPEG, though its thumbnail is whole', withThumbnail.subarray(0, -40), 'cut short'],
+    ['half a PNG', png.subarray(0, -20), 'cut short'],
+    ['half a WebP', webp(4, 3).subarray(0, -2), 'cut short'],
+])('%s is unsupported', (_, bytes, detail) => {
+    expect(() => checkHeader(bytes)).toThrow(refusal('Unsupported image', detail));
+});
+
+test('a truncated or mutated file is either accepted or refused with a message', () => {
+    const file = fc.constantFrom(...STILLS.map(([, bytes]) => bytes), apng, gif(2));
+    const edits = fc.array(
+        fc.tuple(fc.oneof(fc.nat(60), fc.nat()), fc.oneof(fc.constantFrom(0, 1, 255), fc.nat(255))),
+        { maxLength: 6 },
+    );
+    const property = fc.property(file, edits, fc.option(fc.nat(), { freq: 2 }), (original, changes, cut) => {
+        const bytes = Uint8Array.from(original);
+        for (const [at, value] of changes) bytes[at % bytes.length] = value;
+        try {
+            const { width, height } = checkHeader(cut === null ? bytes : bytes.slice(0, cut % bytes.length));
+            return width > 0 && height > 0 && width * height <= 40_000_000;
+        } catch (error) {
+            return error instanceof UserError;
+        }
+    });
+    fc.assert(property, { seed: 4, numRuns: 20_000 });
+});

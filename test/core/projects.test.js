@@ -1,0 +1,157 @@
+import { createLocks } from '../../src/device/tabs';
+import { Cancelled } from '../../src/utilities/errors';
+import { card } from '../support/pictures';
+import { launch, newDevice, oneProject, pathsIn, pathsOf, prepared } from '../support/store';
+
+async function readyProject() {
+    const project = await oneProject();
+    await project.app.build(project.id);
+    return project;
+}
+
+function expectNoOutput({ app, device, id }) {
+    expect(app.project(id).output).toEqual({ state: 'none', files: [] });
+    expect(pathsIn(device)).toEqual(pathsOf(app.projects()));
+}
+
+describe('output', () => {
+    test.each([{ params: { gamma: 1.2 } }, { name: 'Other' }, { notes: 'Other' }])(
+        'the edit %j clears it',
+        async (changes) => {
+            const project = await readyProject();
+            await project.app.edit(project.id, changes);
+            expectNoOutput(project);
+        },
+    );
+
+    test('setting fields to the values they have is no edit', async () => {
+        const { app, id } = await readyProject();
+        const before = app.project(id);
+        await app.edit(id, { name: 'First', params: { gamma: 1 } });
+        expect(app.project(id)).toEqual(before);
+    });
+
+    test('a new photo keeps the width and clears it', async () => {
+        const project = await readyProject();
+        await project.app.replacePhoto(project.id, prepared(card(10, 30)));
+        expect(project.app.project(project.id)).toMatchObject({
+            params: { widthMm: 100 },
+            photo: { originalHeightPx: 30 },
+        });
+        expectNoOutput(project);
+        await expect(project.app.build(project.id)).rejects.toThrow('Adjust width: height 300 mm out of range');
+    });
+
+    test.each([
+        ['a missing file', (device, { output }) => device.files.remove(output.files[1].path)],
+        ['a short file', (device, { output }) => device.files.write(output.files[0].path, Uint8Array.of(1))],
+        [
+            'other settings',
+            (device, record) => device.storage.set(`project/${record.id}`, JSON.stringify({ ...record, notes: 'x' })),
+        ],
+    ])('Ready with %s shows as None', async (_, damage) => {
+        const { app, device, id } = await readyProject();
+        await damage(device, app.project(id));
+        expectNoOutput({ app: await launch(device), device, id });
+    });
+
+    test('a restart and rebuild gives the same bytes, with or without the caches', async () => {
+        const { app, device, id, fileOf } = await readyProject();
+        const [stl, thumbnail] = [await fileOf('stl'), await app.thumbnail(app.project(id).photo)];
+        for (const path of pathsIn(device).filter((each) => each.endsWith('.raw')))
+            await device.files.write(path, Uint8Array.of(1));
+        const again = await launch(device);
+        await again.build(id);
+        expect(stl.equals(await device.files.read(again.project(id).output.files[0].path))).toBe(true);
+        expect(await again.thumbnail(again.project(id).photo)).toEqual(thumbnail);
+    });
+});
+
+describe.each(['Mesh', 'STL', 'Coupon', 'PDF', 'ZIP'])('during the %s step', (when) => {
+    test.each([
+        ['Cancel', (app, id) => app.cancelBuild(id)],
+        ['an edit', (app, id) => app.edit(id, { params: { invert: true } })],
+        ['a replacement', (app, id) => app.replacePhoto(id, prepared())],
+        ['a delete', (app, id) => app.remove(id)],
+    ])('%s leaves no Ready and no partial file', async (_, interrupt) => {
+        const { app, device, id } = await oneProject();
+        let interruption;
+        const outcome = await app
+            .build(id, (step) => step === when && (interruption = interrupt(app, id)))
+            .catch((error) => error);
+        await interruption;
+        // A replacement may be saved only after so small a build has finished, and then clears it.
+        expect(outcome === undefined || outcome instanceof Cancelled).toBe(true);
+        expect(app.projects().filter(({ output }) => output.state !== 'none')).toEqual([]);
+        expect(pathsIn(device)).toEqual(pathsOf(app.projects()));
+    });
+});
+
+describe('a full disk', () => {
+    test.each([
+        ['seen beforehand', {}],
+        ['met while writing', { freeSpace: async () => null }],
+    ])('%s fails the build and leaves no partial file', async (_, overrides) => {
+        const { app, device, id } = await oneProject();
+        Object.assign(device.files, { capacity: 2_000_000 }, overrides);
+        await expect(app.build(id)).rejects.toThrow('Not enough space');
+        expect((await launch(device)).project(id).output).toEqual({
+            state: 'failed',
+            error: 'Not enough space',
+            files: [],
+        });
+        expect(pathsIn(device)).toEqual(pathsOf(app.projects()));
+    });
+
+    test('an edit that cannot be saved stays, with its error, blocks Build, and saves later', async () => {
+        const { app, device, id } = await oneProject();
+        const set = jest.spyOn(device.storage, 'set').mockRejectedValue(new Error('full'));
+        await app.edit(id, { notes: 'Keep me' });
+        expect([app.project(id).notes, app.snapshot().saveErrors[id].message]).toEqual(['Keep me', 'full']);
+        await expect(app.build(id)).rejects.toThrow('full');
+        set.mockRestore();
+        await app.edit(id, {});
+        expect([(await launch(device)).project(id).notes, app.snapshot().saveErrors[id]]).toEqual([
+            'Keep me',
+            undefined,
+        ]);
+    });
+});
+
+test('a duplicate has its own photo and no output, and outlives its original', async () => {
+    const { app, device, id } = await readyProject();
+    const copyId = await app.duplicate(id);
+    await app.remove(id);
+    expect(app.projects()).toMatchObject([{ id: copyId, name: 'First copy', params: { samples: 128 } }]);
+    expect(await app.picture(app.project(copyId).photo)).toEqual(card(16, 12));
+    expectNoOutput({ app, device, id: copyId });
+});
+
+test('no rush of additions makes a thirteenth project', async () => {
+    const { app, device, id } = await oneProject();
+    const additions = Array.from({ length: 16 }, (_, i) =>
+        i % 2 ? app.duplicate(id) : app.create(prepared(), { name: 'More' }),
+    );
+    const refused = (await Promise.allSettled(additions)).filter(
+        ({ reason }) => reason?.message === 'Limit of 12 projects reached',
+    );
+    expect([app.projects().length, refused.length, JSON.parse(await device.storage.get('projects')).length]).toEqual([
+        12, 5, 12,
+    ]);
+    expect(pathsIn(device)).toEqual(pathsOf(app.projects()));
+});
+
+test("a second tab leaves the first one's build running, and its edit then stops that build from being Ready", async () => {
+    const [device, locks] = [newDevice(), createLocks()];
+    const first = await launch(device, locks);
+    const id = await first.create(prepared(), { name: 'Shared' });
+    const { render } = device.pdf;
+    device.pdf.render = (pages) => launch(device, locks).then(() => render(pages));
+    await first.build(id);
+    expect(first.project(id).output.state).toBe('ready');
+
+    device.pdf.render = async (pages) =>
+        (await launch(device, locks)).edit(id, { notes: 'Changed' }).then(() => render(pages));
+    await expect(first.build(id)).rejects.toThrow(Cancelled);
+    expectNoOutput({ app: first, device, id });
+});

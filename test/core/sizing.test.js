@@ -1,0 +1,98 @@
+import * as fc from 'fast-check';
+
+import { DEFAULT_PARAMS } from '../../src/engine/params';
+import {
+    exportSize,
+    heightAt,
+    heightFits,
+    heightProblem,
+    heightText,
+    nearestValidWidth,
+    previewSize,
+    validWidths,
+} from '../../src/engine/sizing';
+
+const photo = (originalWidthPx, originalHeightPx) => ({ originalWidthPx, originalHeightPx });
+const anyPhoto = fc
+    .tuple(fc.integer({ min: 1, max: 12000 }), fc.integer({ min: 1, max: 12000 }))
+    .map((size) => photo(...size));
+const check = (...parts) => fc.assert(fc.property(...parts), { seed: 1, numRuns: 500 });
+
+test.each([
+    [4000, 6000, 160, 240],
+    [4500, 1000, 90, 20],
+    [1000, 4800, 50, 240],
+    [5030, 2000, 50.3, 20],
+    [1109, 2400, 110.9, 240],
+])('%i × %i at %f mm is exactly %i mm high, and builds', (width, height, widthMm, heightMm) => {
+    expect(heightAt(photo(width, height), widthMm)).toBe(heightMm);
+    expect(heightProblem(heightMm)).toBeNull();
+});
+
+test.each([
+    [4000, 3000, { min: 50, max: 180 }],
+    [6000, 2000, { min: 60, max: 180 }],
+    [1170, 2532, { min: 50, max: 110.9 }],
+    [10000, 3000, { min: 66.7, max: 180 }],
+    [9000, 1000, { min: 180, max: 180 }],
+    [9001, 1000, null],
+    [1000, 4801, null],
+])('%i × %i allows the widths %j', (width, height, widths) => {
+    expect(validWidths(photo(width, height))).toEqual(widths);
+});
+
+test('the widths shown are exactly those that build', () => {
+    check(anyPhoto, (any) => {
+        const building = Array.from({ length: 1301 }, (_, i) => (500 + i) / 10).filter((widthMm) =>
+            heightFits(heightAt(any, widthMm)),
+        );
+        const widths = validWidths(any);
+        expect(widths).toEqual(building.length ? { min: building[0], max: building.at(-1) } : null);
+        expect([nearestValidWidth(any, 1), nearestValidWidth(any, 999)]).toEqual([
+            widths?.min ?? null,
+            widths?.max ?? null,
+        ]);
+    });
+});
+
+test.each([
+    [75, '75'],
+    [50 / 3, '16.7'],
+    [19.9667, '19.97'],
+    [19.9999, '19.9999'],
+    [20.04, '20'],
+    [239.96, '240'],
+    [240.04, '240.04'],
+    [0.004, '0.004'],
+])('a height of %f reads %s', (heightMm, text) => {
+    expect(heightText(heightMm)).toBe(text);
+});
+
+test('the height shown never contradicts the verdict, just beside either limit', () => {
+    check(anyPhoto, (any) => {
+        const { min, max } = validWidths(any) ?? { min: 50, max: 180 };
+        for (const heightMm of [min - 0.1, min, max, max + 0.1].map((widthMm) => heightAt(any, widthMm))) {
+            expect(heightFits(Number(heightText(heightMm)))).toBe(heightFits(heightMm));
+        }
+    });
+});
+
+test.each([
+    [4000, 3000, 512, [512, 384], [192, 144]],
+    [4000, 6000, 256, [171, 256], [128, 192]],
+    [3000, 3000, 128, [128, 128], [128, 128]],
+    [9000, 1000, 128, [128, 16], [128, 16]],
+])(
+    '%i × %i at %i samples has the export grid %j and the preview grid %j',
+    (width, height, samples, grid, previewGrid) => {
+        const sizes = [exportSize, previewSize].map((sizeOf) =>
+            sizeOf(photo(width, height), { ...DEFAULT_PARAMS, samples }),
+        );
+        const longestMm = Math.max(100, (100 * height) / width);
+        expect(sizes.map(({ gridW, gridH }) => [gridW, gridH])).toEqual([grid, previewGrid]);
+        expect(sizes.map(({ spacingMm }) => spacingMm)).toEqual([
+            longestMm / (samples - 1),
+            longestMm / (Math.min(samples, 192) - 1),
+        ]);
+    },
+);

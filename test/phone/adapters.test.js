@@ -1,0 +1,104 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+
+import device from '../../src/device';
+import share from '../../src/device/share';
+import { Cancelled } from '../../src/utilities/errors';
+import { nextTask } from '../../src/utilities/pacing';
+import { oneProject } from '../support/store';
+import { disk } from './mocks/fileSystem';
+import { PDF, printed } from './mocks/system';
+
+const outputFiles = () => disk.filesIn('documents').filter((path) => path.includes('build-'));
+
+afterEach(() => jest.useRealTimers());
+
+test('a kit is built under an awkward name, with the PDF that the system printed', async () => {
+    const { app, id, fileOf } = await oneProject(device);
+    await app.edit(id, { name: '../a[1]|b Größe' });
+    await app.build(id);
+    expect(outputFiles()).toHaveLength(7);
+    expect(String(await fileOf('pdf'))).toBe(PDF);
+    expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842, textZoom: 100 }));
+    expect([disk.filesIn('cache'), disk.openHandles]).toEqual([[], 0]);
+});
+
+test.each([
+    ['throws', { failsSilently: false }],
+    ['truncates silently', { failsSilently: true }],
+])('a disk that fills mid-build and %s gives "Not enough space" and no partial file', async (_, behaviour) => {
+    const { app, id } = await oneProject(device);
+    const fill = (step) => step === 'ZIP' && Object.assign(disk, { room: 500_000, ...behaviour });
+    await expect(app.build(id, fill)).rejects.toThrow('Not enough space');
+    expect(app.project(id).output).toMatchObject({ state: 'failed', error: 'Not enough space' });
+    expect([outputFiles(), disk.openHandles]).toEqual([[], 0]);
+});
+
+test('unknown free space does not stop a build', async () => {
+    const { app, id } = await oneProject(device);
+    disk.reported = null;
+    await app.build(id);
+    expect(app.project(id).output.state).toBe('ready');
+});
+
+test('an incomplete PDF fails the build', async () => {
+    const { app, id } = await oneProject(device);
+    printToFileAsync.mockImplementation(async () => printed('%PDF-1.4 cut'));
+    await expect(app.build(id)).rejects.toThrow('incomplete PDF');
+    expect([outputFiles(), disk.filesIn('cache')]).toEqual([[], []]);
+});
+
+test('Cancel does not wait for the printer, and its late result is deleted', async () => {
+    const { app, id } = await oneProject(device);
+    let finish;
+    printToFileAsync.mockImplementation(() => {
+        app.cancelBuild(id);
+        return new Promise((resolve) => (finish = resolve));
+    });
+    await expect(app.build(id)).rejects.toThrow(Cancelled);
+    finish(printed());
+    await nextTask();
+    expect([outputFiles(), disk.filesIn('cache')]).toEqual([[], []]);
+});
+
+test('a printer that never answers times out', async () => {
+    jest.useFakeTimers();
+    printToFileAsync.mockReturnValue(new Promise(() => {}));
+    const rendering = device.pdf.render([], new AbortController().signal);
+    jest.runAllTimers();
+    await expect(rendering).rejects.toThrow('The PDF took too long');
+});
+
+test('a value that storage failed to write is not served afterwards', async () => {
+    await device.storage.set('kept', 'old');
+    const setItem = AsyncStorage.setItem.getMockImplementation();
+    const failAsIos = (...entry) =>
+        setItem(...entry).then(() => Promise.reject(new Error('Failed to write manifest file.')));
+    for (const key of ['kept', 'fresh']) {
+        AsyncStorage.setItem.mockImplementationOnce(failAsIos);
+        await expect(device.storage.set(key, 'new')).rejects.toThrow('manifest');
+    }
+    expect([await device.storage.get('kept'), await device.storage.get('fresh')]).toEqual(['old', null]);
+});
+
+test('sharing passes the type and an anchor, once for a double tap', async () => {
+    const options = { mimeType: 'model/stl', point: { x: 5, y: 6 } };
+    await Promise.all([share.file('p/a.stl', options), share.file('p/a.stl', options)]);
+    expect(shareAsync.mock.calls).toEqual([
+        [
+            expect.stringMatching(/^file:.*\/documents\/p\/a\.stl$/),
+            { mimeType: 'model/stl', anchor: { x: 5, y: 6, width: 1, height: 1 } },
+        ],
+    ]);
+});
+
+test("the app's core loads with Expo's TextDecoder, which knows only UTF-8", () => {
+    expect(() => new TextDecoder('latin1')).toThrow();
+    jest.isolateModules(() => {
+        expect(require('../../src/projects/projectStore').createProjectStore).toBeInstanceOf(Function);
+        expect(() => require('../../src/photo/header').checkHeader(require('../support/headers').gif(2))).toThrow(
+            'Unsupported image',
+        );
+    });
+});

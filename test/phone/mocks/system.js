@@ -1,0 +1,53 @@
+// What the system's pickers and printer do, arranged by a test.
+import { getDocumentAsync } from 'expo-document-picker';
+import { getPendingResultAsync, launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { card, pngOf } from '../../support/pictures';
+import { disk } from './fileSystem';
+import { system } from './manipulator';
+
+const CANCELLED = { canceled: true, assets: null };
+export const PDF = '%PDF-1.4 a printed report %%EOF\n';
+
+/** iOS wraps its base64 in lines. */
+export const printed = (pdf = PDF) => ({
+    uri: disk.plant('cache/Print/report.pdf', pdf),
+    base64: Buffer.from(pdf).toString('base64').replace(/.{16}/g, '$&\n'),
+});
+
+export function resetSystem() {
+    disk.reset();
+    system.reset();
+    requestMediaLibraryPermissionsAsync.mockReset().mockResolvedValue({ granted: true });
+    launchImageLibraryAsync.mockReset().mockResolvedValue(CANCELLED);
+    getPendingResultAsync.mockReset().mockResolvedValue(null);
+    getDocumentAsync.mockReset().mockResolvedValue(CANCELLED);
+    printToFileAsync.mockReset().mockImplementation(async () => printed());
+    shareAsync.mockReset().mockResolvedValue();
+}
+
+/** Makes both pickers answer with this file, and the decoder with `png` at the size `upright`. */
+export function offerPhoto({
+    bytes = pngOf(card(40, 30)),
+    png = bytes,
+    upright = { width: 40, height: 30 },
+    size = bytes.length,
+} = {}) {
+    Object.assign(system, { png, upright });
+    const picked = (asset) => ({ canceled: false, assets: [asset] });
+    const fromLibrary = () =>
+        picked({ uri: disk.plant('cache/ImagePicker/copy.jpeg', bytes), fileName: 'IMG_7.HEIC', fileSize: size });
+    launchImageLibraryAsync.mockImplementation(async () => fromLibrary());
+    getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => {
+        const isCopied = copyToCacheDirectory || Platform.OS === 'ios';
+        return picked({
+            uri: disk.plant(isCopied ? 'cache/DocumentPicker/copy' : 'provider/original', bytes),
+            name: 'Trip.jpg',
+            size,
+        });
+    });
+    return { fromLibrary };
+}

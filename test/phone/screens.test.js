@@ -1,0 +1,177 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Asset } from 'expo-asset';
+import { selectionAsync } from 'expo-haptics';
+import { getPendingResultAsync, launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
+import { ActionSheetIOS, Dimensions, Linking, Platform } from 'react-native';
+
+import App from '../../App';
+import { createSolidScene } from '../../src/components/model/solidScene';
+import device from '../../src/device';
+import share from '../../src/device/share';
+import { card, pngOf } from '../support/pictures';
+import { oneProject } from '../support/store';
+import { disk } from './mocks/fileSystem';
+import { offerPhoto } from './mocks/system';
+
+jest.mock('../../src/device/share', () => require('../support/shareRecorder').shareRecorder());
+jest.mock('../../src/components/model/solidScene');
+
+const SLOW = { timeout: 30_000 };
+const button = (name) => screen.findByRole('button', { name }, SLOW);
+const shown = (text) => screen.findByText(text, {}, SLOW);
+
+async function tap(...names) {
+    for (const name of names) {
+        const target = await button(name);
+        await act(async () => fireEvent.press(target));
+    }
+}
+
+const layOut = (mode) =>
+    fireEvent(screen.getByTestId(`view-${mode}`), 'layout', { nativeEvent: { layout: { width: 380, height: 260 } } });
+
+function launchAt(width, height) {
+    Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
+    render(<App />);
+}
+
+async function openProject(width = 390, height = 844) {
+    const project = await oneProject(device);
+    launchAt(width, height);
+    await tap('Open First');
+    return project;
+}
+
+test('acceptance 12: with photo access denied, the message appears and the file browser still works', async () => {
+    requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+    offerPhoto();
+    launchAt(390, 844);
+    await tap('New project', 'Photos');
+    expect(await shown('Photo access is denied')).toBeOnTheScreen();
+    expect(launchImageLibraryAsync).not.toHaveBeenCalled();
+    await tap('Open Settings');
+    expect(Linking.openSettings).toHaveBeenCalled();
+    await tap('Browse files');
+    expect(await button('Build')).toBeEnabled();
+    expect(screen.getByTestId('height')).toHaveTextContent('75 mm');
+});
+
+test('the example is copied out of the bundle, and becomes a project', async () => {
+    offerPhoto();
+    jest.spyOn(Asset, 'fromModule').mockReturnValueOnce({
+        name: 'example',
+        type: 'png',
+        hash: 'abc',
+        uri: 'assets_photos_example',
+    });
+    jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementationOnce(async () => ({
+        localUri: disk.plant('cache/ExponentAsset-abc.png', pngOf(card(40, 30))),
+    }));
+    launchAt(390, 844);
+    expect(await shown('0/12')).toBeOnTheScreen();
+    await tap('Try example');
+    expect(await shown('Example landscape')).toBeOnTheScreen();
+});
+
+test('the Editor builds, Files shares, and the report shows the PDF', async () => {
+    await openProject();
+    layOut('Tone');
+    expect(await screen.findByRole('img', { name: /not calibrated: 100 mm wide, 75 mm high/ }, SLOW)).toBeOnTheScreen();
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Width in mm'), '120,5'));
+    await act(async () => fireEvent.press(screen.getByRole('radio', { name: '90°' })));
+    expect(screen.getByTestId('height')).toHaveTextContent('90.4 mm');
+    expect(selectionAsync).toHaveBeenCalled();
+
+    await tap('Build', 'Share ZIP', 'Share First.stl', 'View First-report.pdf');
+    expect(share.paths.map((path) => path.split('/').at(-1))).toEqual(['First-kit.zip', 'First.stl']);
+    const {
+        source,
+        onShouldStartLoadWithRequest: allows,
+        onError,
+    } = (await waitFor(() => screen.UNSAFE_getByType('WebView'), SLOW)).props;
+    if (Platform.OS === 'ios') expect(source.uri).toMatch(/^file:.*First-report\.pdf$/);
+    else expect(source.html).toContain('data-pdf="JVBERi');
+    expect([allows({ url: source.uri ?? 'about:blank' }), allows({ url: 'https://example.com/' })]).toEqual([
+        true,
+        false,
+    ]);
+    act(onError);
+    expect(await button('Share')).toBeEnabled();
+});
+
+test('the Inspector draws in each new GL context, and frees it on leaving', async () => {
+    const scene = { show: jest.fn(), draw: jest.fn(), dispose: jest.fn() };
+    createSolidScene.mockReturnValue(scene);
+    await openProject();
+    await tap('Inspect');
+    layOut('Solid');
+    const view = await waitFor(() => screen.UNSAFE_getByType('GLView'), SLOW);
+    for (const context of [{ supportsWebGL2: true }, { supportsWebGL2: true }])
+        act(() => view.props.onContextCreate(context));
+    await waitFor(() => expect(scene.draw).toHaveBeenCalled(), SLOW);
+    expect([scene.show.mock.calls.length, scene.dispose.mock.calls.length]).toEqual([2, 1]);
+    await tap('Back');
+    expect(scene.dispose).toHaveBeenCalledTimes(2);
+});
+
+test('without WebGL 2 the Inspector says so, and Section still works', async () => {
+    const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+    await openProject();
+    await tap('Inspect');
+    layOut('Solid');
+    const view = await waitFor(() => screen.UNSAFE_getByType('GLView'), SLOW);
+    act(() => view.props.onContextCreate({ supportsWebGL2: false }));
+    expect(await shown('This device cannot draw the solid view')).toBeOnTheScreen();
+    fireEvent.press(screen.getByRole('radio', { name: 'Section' }));
+    expect(screen.getByRole('img', { name: /^Section/ })).toBeOnTheScreen();
+    logged.mockRestore();
+});
+
+test("a tablet's Inspector has its panel", async () => {
+    await openProject(1180, 820);
+    await tap('Inspect');
+    expect(await screen.findByTestId('Preview mesh: Triangles', {}, SLOW)).toHaveTextContent('25,460');
+});
+
+test('Project details saves notes, and About shows the guidance', async () => {
+    const { id } = await openProject();
+    await tap('Notes');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Notes'), 'For the hall'));
+    await waitFor(
+        async () => expect(JSON.parse(await AsyncStorage.getItem(`project/${id}`)).notes).toBe('For the hall'),
+        SLOW,
+    );
+    await tap('Back', 'About');
+    expect(await shown(/millimetres at 100%/)).toBeOnTheScreen();
+});
+
+test('a long press opens the menu, and Delete asks first', async () => {
+    const sheet = jest
+        .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
+        .mockImplementation(({ options }, choose) => choose(options.indexOf('Delete')));
+    await oneProject(device);
+    launchAt(390, 844);
+    fireEvent(await button('Open First'), 'longPress');
+    // Android's sheet takes no choice until it has slid in.
+    const choose = () => Platform.OS === 'android' && fireEvent.press(screen.getByText('Delete'));
+    await waitFor(
+        () => screen.queryByText('Delete project?') ?? Promise.reject(new Error(`Not asked yet ${choose()}`)),
+        SLOW,
+    );
+    expect(disk.filesIn('documents')).not.toEqual([]);
+    await tap('Delete');
+    expect(await shown('No projects yet')).toBeOnTheScreen();
+    expect(disk.filesIn('documents')).toEqual([]);
+    sheet.mockRestore();
+});
+
+test('a pick that Android parked goes to the project that it was for', async () => {
+    const { id } = await oneProject(device);
+    const { fromLibrary } = offerPhoto({ bytes: pngOf(card(30, 60)), upright: { width: 30, height: 60 } });
+    await AsyncStorage.setItem('picking-for', JSON.stringify({ replaceId: id }));
+    getPendingResultAsync.mockImplementationOnce(async () => fromLibrary());
+    launchAt(390, 844);
+    expect(await screen.findByTestId('height', {}, SLOW)).toHaveTextContent('200 mm');
+    expect((await AsyncStorage.getAllKeys()).sort()).toEqual([`project/${id}`, 'projects']);
+});
