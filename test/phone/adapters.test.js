@@ -70,15 +70,18 @@ test('a printer that never answers times out', async () => {
     await expect(rendering).rejects.toThrow('The PDF took too long');
 });
 
-test('a value that storage failed to write is not served afterwards', async () => {
+test.each([
+    ['a new value', 'setItem', () => device.storage.set('kept', 'new')],
+    ['a new key', 'setItem', () => device.storage.set('fresh', 'new')],
+    ['a removal', 'removeItem', () => device.storage.remove('kept')],
+])('%s that storage failed to write is not served afterwards', async (_, method, change) => {
     await device.storage.set('kept', 'old');
-    const setItem = AsyncStorage.setItem.getMockImplementation();
-    const failAsIos = (...entry) =>
-        setItem(...entry).then(() => Promise.reject(new Error('Failed to write manifest file.')));
-    for (const key of ['kept', 'fresh']) {
-        AsyncStorage.setItem.mockImplementationOnce(failAsIos);
-        await expect(device.storage.set(key, 'new')).rejects.toThrow('manifest');
-    }
+    const inMemory = AsyncStorage[method].getMockImplementation();
+    AsyncStorage[method].mockImplementationOnce(async (...entry) => {
+        await inMemory(...entry);
+        throw new Error('Failed to write manifest file.');
+    });
+    await expect(change()).rejects.toThrow('manifest');
     expect([await device.storage.get('kept'), await device.storage.get('fresh')]).toEqual(['old', null]);
 });
 
