@@ -3,8 +3,8 @@
 import { decimal } from '../utilities/format';
 import { RANGES, SHAPES } from './params';
 
-export const HEIGHT_MM = { min: 20, max: 240 };
-export const PREVIEW_SAMPLES = 192;
+const HEIGHT_MM = { min: 20, max: 240 };
+const PREVIEW_SAMPLES = 192;
 const FEWEST_SAMPLES = 16;
 
 /** The widest and the tallest shape that some width can build, as width ÷ height and height ÷ width. */
@@ -43,7 +43,7 @@ export function nearestValidWidth(photo, widthMm) {
     return widths && Math.min(widths.max, Math.max(widths.min, Math.round(widthMm * 10) / 10));
 }
 
-export function gridAt({ originalWidthPx, originalHeightPx }, samples) {
+function gridAt({ originalWidthPx, originalHeightPx }, samples) {
     const longest = Math.max(originalWidthPx, originalHeightPx);
     const along = (pixels) => Math.max(FEWEST_SAMPLES, Math.round((samples * pixels) / longest));
     return { gridW: along(originalWidthPx), gridH: along(originalHeightPx) };

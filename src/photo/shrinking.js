@@ -1,7 +1,7 @@
-export const WORKING_EDGE_PX = 2048;
+const WORKING_EDGE_PX = 2048;
 
 // Android and browsers resize bilinearly, which turns fine patterns into broad bands as a step nears 2×: one-pixel
-// stripes 4032 pixels wide come out swinging 96 gray levels in one step, and 10 in steps of this size.
+// stripes 4032 pixels wide come out swinging 96 gray levels in one step, and about 10 in steps of this size.
 const LARGEST_STEP = 4 / 3;
 
 /** The sizes to resize through, ending at the working copy's. There is always one, and none enlarges. */

@@ -2,17 +2,14 @@ import { Buffer } from 'buffer';
 import { Zlib } from 'fflate';
 import { PNG } from 'pngjs/browser';
 
+import { createPace } from '../utilities/pacing';
 import { asBuffer } from './bytes';
 
 // 8-bit gray with no metadata, filter or compression: on Hermes, pngjs's defaults take several seconds for one photo.
-const PLAIN_GRAY = { colorType: 0, inputColorType: 0, inputHasAlpha: false, filterType: 0, deflateLevel: 0 };
+const PLAIN_GRAY = { colorType: 0, inputColorType: 0, inputHasAlpha: false, filterType: 0 };
 const BYTES_PER_SLICE = 131_072;
 
-/** A small picture as a data URI, at once. */
-export const grayPngUri = (picture) =>
-    `data:image/png;base64,${PNG.sync.write(picture, PLAIN_GRAY).toString('base64')}`;
-
-/** A picture of any size as PNG bytes, at the given pace. */
+/** A gray picture as PNG bytes, at the given pace. */
 export async function grayPng(picture, pace) {
     // pngjs's own zlib is slow even when it only stores, and cannot pause. It accepts another as a stream, so this one
     // takes its rows and passes them through fflate in slices.
@@ -32,4 +29,9 @@ export async function grayPng(picture, pace) {
     listeners.end();
     const bytes = Buffer.concat(chunks);
     return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
+export async function grayPngUri(picture) {
+    const png = await grayPng(picture, createPace());
+    return `data:image/png;base64,${asBuffer(png).toString('base64')}`;
 }

@@ -7,9 +7,9 @@ import { DEFAULT_PARAMS, RANGES, SAMPLE_CHOICES, SHAPES } from '../engine/params
 import { KIT_FILES } from '../kit/fileNames';
 import { characterCount, clip, oneLine } from '../utilities/text';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 export const NAME_LENGTH = 60;
-export const NOTES_LENGTH = 2000;
+const NOTES_LENGTH = 2000;
 
 export const NO_OUTPUT = { state: 'none', files: [] };
 
@@ -64,9 +64,7 @@ const recordSchema = v.object({
     output: v.fallback(outputSchema, NO_OUTPUT),
 });
 
-export class NewerFormat extends Error {}
-
-/** The record in a stored text, or null if there is none or it is damaged. */
+/** The record in a stored text, or null if there is none or it is damaged. Throws for a newer format. */
 export function parseRecord(text, id) {
     let stored;
     try {
@@ -74,7 +72,7 @@ export function parseRecord(text, id) {
     } catch {
         return null;
     }
-    if (stored?.version > FORMAT_VERSION) throw new NewerFormat('It was saved by a newer version of this app.');
+    if (stored?.version > FORMAT_VERSION) throw new Error('It was saved by a newer version of this app.');
     const { success, output } = v.safeParse(recordSchema, stored);
     return success && output.id === id ? output : null;
 }

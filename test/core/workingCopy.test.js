@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { PNG } from 'pngjs';
 
 import { pngChunks } from '../../src/photo/bytes';
 import { colourSpaceOf } from '../../src/photo/colourSpace';
@@ -24,6 +25,14 @@ test('the working copy keeps every pixel and no metadata, and its progress moves
     expect([...pngChunks(png).keys()]).toEqual(['IHDR', 'IDAT', 'IEND']);
     expect(new Set(progress).size).toBeGreaterThan(8);
     expect(progress).toEqual([...progress].sort((a, b) => a - b));
+});
+
+test.each([8, 16])('a large %i-bit RGBA picture is read whole', async (bitDepth) => {
+    const white = 2 ** bitDepth - 1;
+    const data = new (bitDepth === 8 ? Uint8Array : Uint16Array)(4 * noisy.data.length);
+    data.forEach((_, i) => (data[i] = i % 4 === 3 ? white : (noisy.data[i >> 2] * white) / 255));
+    const { picture } = await copyOf(PNG.sync.write({ ...noisy, data }, { bitDepth }));
+    expect(Buffer.from(picture.data).equals(noisy.data)).toBe(true);
 });
 
 test('an import stops when it is cancelled', async () => {

@@ -1,4 +1,4 @@
-import { useId, useMemo } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, Defs, Image, Path, Rect, Text } from 'react-native-svg';
 
@@ -24,7 +24,12 @@ function frameIn(box, { widthMm, heightMm }) {
 /** The picture as the thickness gives it. `marks` is the size written on its edges, or null for dashes. */
 export default function ToneView({ box, preview, marks = preview.size }) {
     const { relief, params, size } = preview;
-    const uri = useMemo(() => grayPngUri(reliefPicture(relief, params)), [relief, params]);
+    // The last picture stays up until the next is encoded, so a slider does not flicker.
+    const [uri, setUri] = useState();
+    useEffect(() => {
+        grayPngUri(reliefPicture(relief, params)).then(setUri);
+    }, [relief, params]);
+
     const clipId = useId();
     const frame = frameIn(box, size);
     const { x, y, width, height } = frame;
@@ -47,15 +52,17 @@ export default function ToneView({ box, preview, marks = preview.size }) {
                         <Rect {...frame} />
                     </ClipPath>
                 </Defs>
-                <Image
-                    href={{ uri }}
-                    x={x - cellW / 2}
-                    y={y - cellH / 2}
-                    width={width + cellW}
-                    height={height + cellH}
-                    preserveAspectRatio="none"
-                    clipPath={`url(#${clipId})`}
-                />
+                {uri && (
+                    <Image
+                        href={{ uri }}
+                        x={x - cellW / 2}
+                        y={y - cellH / 2}
+                        width={width + cellW}
+                        height={height + cellH}
+                        preserveAspectRatio="none"
+                        clipPath={`url(#${clipId})`}
+                    />
+                )}
                 <Rect testID="tone-frame" {...frame} fill="none" stroke={palette.slate} strokeWidth={0.5} />
                 <Path
                     d={`M${x} ${top - 4}v8m0-4h${width}m0-4v8M${right - 4} ${y}h8m-4 0v${height}m-4 0h8`}
