@@ -1,0 +1,1 @@
+module.exports = { ...require('../playwright.config'), testDir: '.', testMatch: 'screenshots.js' };
