@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { sweepCache } from '../../src/device/cache';
 import decoder from '../../src/device/decoder';
 import pickers from '../../src/device/pickers';
+import storage from '../../src/device/storage';
 import { preparePhoto } from '../../src/photo/workingCopy';
 import { createPace } from '../../src/utilities/pacing';
 import { DECODER_PNGS, graysOf } from '../support/colour';
@@ -81,6 +82,16 @@ test('a PNG that a full disk cut short is not blamed on the photo', async () => 
 test("a picker's failure has its own message", async () => {
     launchImageLibraryAsync.mockRejectedValue(new Error('Cannot load representation of type public.heic'));
     await expect(importWith('library')).rejects.toThrow('The photo could not be opened');
+});
+
+test('what a pick is for is stored while the library is open, and only then', async () => {
+    let stored;
+    launchImageLibraryAsync.mockImplementation(async () => {
+        stored = await storage.get('picking-for');
+        return { canceled: true, assets: null };
+    });
+    await pickers.library({ replaceId: 'abc' });
+    expect([JSON.parse(stored), await storage.keys()]).toEqual([{ replaceId: 'abc' }, []]);
 });
 
 test('copies left by a killed run are swept', () => {
