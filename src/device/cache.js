@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { comparableUri } from './uris';
+
 export const OWN_CACHE = 'Import';
 const CACHE_FOLDERS = [OWN_CACHE, 'ImagePicker', 'DocumentPicker', 'ImageManipulator', 'Print'];
 
@@ -11,11 +13,8 @@ function tryDelete(entry) {
     }
 }
 
-// iOS gives the same folder with or without /private in front.
-const plain = (uri) => uri.replace('file:///private/', 'file:///');
-
 /** Whether a URI is a copy made for this app. Anything else may be the user's original. */
-export const isCacheCopy = (uri) => plain(uri).startsWith(plain(Paths.cache.uri));
+export const isCacheCopy = (uri) => comparableUri(uri).startsWith(comparableUri(Paths.cache.uri));
 
 export function deleteCacheCopy(uri) {
     if (isCacheCopy(uri)) tryDelete(new File(uri));

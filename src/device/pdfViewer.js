@@ -3,13 +3,14 @@ import { WebView } from 'react-native-webview';
 
 import files, { fileUri } from './files';
 import { PDF_FAILED, pdfPage } from './pdfPage';
+import { comparableUri } from './uris';
 
 /** iOS shows a PDF file by itself. Android's WebView cannot, so it gets pdf.js. */
 export const loadPdf = async (path) =>
     Platform.OS === 'ios' ? { uri: fileUri(path) } : { html: pdfPage(await files.read(path)) };
 
-// iOS may spell a file's URL with /private in front, or with its accents decomposed.
-const plain = (uri) => decodeURI(uri).replace('/private/', '/').normalize();
+// iOS may also spell a file's name with its accents decomposed.
+const plain = (uri) => decodeURI(comparableUri(uri)).normalize();
 
 /** Shows a `source` from loadPdf, and loads nothing else. */
 export function PdfFrame({ source, onError }) {

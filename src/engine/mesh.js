@@ -1,5 +1,6 @@
 // The closed panel. Its vertices are the front grid, top row first, then the rim of the back. Seen from +Z with Y up
 // the front shows the picture; X is centred, and the back's two side edges lie on Z = 0.
+import { rangeOf } from './range';
 import { arcOf } from './sizing';
 import { band, fan, sequence } from './strips';
 
@@ -92,19 +93,7 @@ export function meshStrips(grid) {
     ];
 }
 
-function extent(positions, axis) {
-    let low = Infinity;
-    let high = -Infinity;
-    for (let i = axis, end = positions.length; i < end; i += 3) {
-        const value = positions[i];
-        if (value < low) low = value;
-        if (value > high) high = value;
-    }
-    return high - low;
+export function boundingBox(positions) {
+    const [x, y, z] = [0, 1, 2].map((axis) => rangeOf(positions, axis, 3)).map(({ min, max }) => max - min);
+    return { x, y, z };
 }
-
-export const boundingBox = (positions) => ({
-    x: extent(positions, 0),
-    y: extent(positions, 1),
-    z: extent(positions, 2),
-});

@@ -40,17 +40,6 @@ export function midSection({ gridW, gridH, xs, thickness }) {
     return Array.from(xs, (x, i) => [x, (thickness[above + i] + thickness[below + i]) / 2]);
 }
 
-export function thicknessRange({ thickness }) {
-    let min = Infinity;
-    let max = 0;
-    for (let i = 0, end = thickness.length; i < end; i++) {
-        const t = thickness[i];
-        if (t < min) min = t;
-        if (t > max) max = t;
-    }
-    return { min, max };
-}
-
 /** The relief as a gray picture, thinnest as white. An illustration: it says nothing of real light. */
 export function reliefPicture({ gridW, gridH, thickness }, { minThkMm, maxThkMm }) {
     const data = new Uint8ClampedArray(thickness.length);

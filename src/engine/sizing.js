@@ -27,8 +27,10 @@ export function heightText(heightMm) {
     return decimal(heightMm, decimals);
 }
 
+export const heightLabel = (heightMm) => `${heightText(heightMm)} mm`;
+
 export const heightProblem = (heightMm) =>
-    heightFits(heightMm) ? null : `Adjust width: height ${heightText(heightMm)} mm out of range`;
+    heightFits(heightMm) ? null : `Adjust width: height ${heightLabel(heightMm)} out of range`;
 
 /** The widths that build, rounded inward to 0.1 mm, or null if there are none. */
 export function validWidths({ originalWidthPx, originalHeightPx }) {

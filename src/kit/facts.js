@@ -1,6 +1,6 @@
 import { isArc, shapeName } from '../engine/params';
 import { BORDER_MM } from '../engine/relief';
-import { arcOf, heightText } from '../engine/sizing';
+import { arcOf, heightLabel } from '../engine/sizing';
 import { boxSize, count, decimal, gridSize, mm, mmRange } from '../utilities/format';
 
 const yesNo = (on) => (on ? 'Yes' : 'No');
@@ -13,7 +13,7 @@ export function modelFacts(params, stats) {
     return [
         ['Shape', shapeName(params.shape) + (arc ? `, back radius ${mm(arc.radiusMm)}` : '')],
         [widthLabel(params), mm(stats.widthMm)],
-        ['Height', `${heightText(stats.heightMm)} mm`],
+        ['Height', heightLabel(stats.heightMm)],
         ['Bounding box (X × Y × Z)', boxSize(stats.bbox)],
         ['Thickness, light to dark', mmRange({ min: params.minThkMm, max: params.maxThkMm })],
         ['Border', params.border ? `${mm(BORDER_MM)} at maximum thickness` : 'None'],

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { tick } from '../../device/haptics';
 import { isArc, SHAPES } from '../../engine/params';
-import { heightText, validWidths } from '../../engine/sizing';
+import { heightLabel, validWidths } from '../../engine/sizing';
 import { mm, mmRange } from '../../utilities/format';
 import Fact from '../common/Fact';
 import Group from '../common/Group';
@@ -33,7 +33,7 @@ export default function SizeSettings({ form, photo, params, size, onReplace }) {
                 band={widths}
                 hint={widths && `${mmRange(widths)} for this photo`}
             />
-            <Fact label="Height" testID="height" value={show(({ heightMm }) => `${heightText(heightMm)} mm`)} />
+            <Fact label="Height" testID="height" value={show(({ heightMm }) => heightLabel(heightMm))} />
             <WidthProblem
                 photo={photo}
                 widthMm={size?.widthMm ?? params.widthMm}

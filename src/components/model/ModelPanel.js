@@ -2,8 +2,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { boundingBox, meshCounts, meshPositions } from '../../engine/mesh';
 import { shapeName } from '../../engine/params';
-import { thicknessRange } from '../../engine/relief';
-import { exportSize, heightText } from '../../engine/sizing';
+import { rangeOf } from '../../engine/range';
+import { exportSize, heightLabel } from '../../engine/sizing';
 import { widthLabel } from '../../kit/facts';
 import { palette } from '../../styles/theme';
 import { boxSize, count, gridSize, mm, mmRange } from '../../utilities/format';
@@ -27,14 +27,14 @@ export default function ModelPanel({ project: { photo, params }, preview: { reli
         Dimensions: {
             Shape: shapeName(params.shape),
             [widthLabel(params)]: mm(exported.widthMm),
-            Height: `${heightText(exported.heightMm)} mm`,
+            Height: heightLabel(exported.heightMm),
             Thickness: mmRange({ min: params.minThkMm, max: params.maxThkMm }),
         },
         'Export mesh': { ...meshFacts(exported), 'Bounding box, up to': boxSize(exported.largestBox) },
         'Preview mesh': relief && {
             ...meshFacts(size),
             'Bounding box': boxSize(boundingBox(meshPositions(relief, params))),
-            'Thickness used': mmRange(thicknessRange(relief)),
+            'Thickness used': mmRange(rangeOf(relief.thickness)),
         },
     };
     return (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { ClipPath, Defs, Image, Path, Rect, Text } from 'react-native-svg';
 
 import { reliefPicture } from '../../engine/relief';
-import { heightText } from '../../engine/sizing';
+import { heightLabel } from '../../engine/sizing';
 import { grayPngUri } from '../../photo/writePng';
 import { fonts, palette } from '../../styles/theme';
 import { mm } from '../../utilities/format';
@@ -33,8 +33,8 @@ export default function ToneView({ box, preview, marks = preview.size }) {
     const clipId = useId();
     const frame = frameIn(box, size);
     const { x, y, width, height } = frame;
-    const widthText = marks ? mm(marks.widthMm) : '–';
-    const heightLabel = marks ? `${heightText(marks.heightMm)} mm` : '–';
+    const widthMark = marks ? mm(marks.widthMm) : '–';
+    const heightMark = marks ? heightLabel(marks.heightMm) : '–';
     // The outer samples lie on the panel's edges, so half of each outer pixel hangs over and is clipped.
     const cellW = width / (size.gridW - 1);
     const cellH = height / (size.gridH - 1);
@@ -44,7 +44,7 @@ export default function ToneView({ box, preview, marks = preview.size }) {
         <View
             accessible
             role="img"
-            aria-label={`Tone illustration, not calibrated: ${widthText} wide, ${heightLabel} high`}
+            aria-label={`Tone illustration, not calibrated: ${widthMark} wide, ${heightMark} high`}
         >
             <Svg {...box}>
                 <Defs>
@@ -70,10 +70,10 @@ export default function ToneView({ box, preview, marks = preview.size }) {
                     stroke={palette.mint}
                 />
                 <Text x={x + width / 2} y={top - 7} {...MARK_TEXT}>
-                    {widthText}
+                    {widthMark}
                 </Text>
                 <Text transform={`translate(${right + 8} ${y + height / 2}) rotate(90)`} {...MARK_TEXT}>
-                    {heightLabel}
+                    {heightMark}
                 </Text>
                 <Text
                     x={box.width / 2}
