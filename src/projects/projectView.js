@@ -1,5 +1,10 @@
 import { edited, mergeChanges } from './record';
 
+// Records that were not touched are the same object, so a slider step compares the contents of only one.
+const areSame = (projects, others) =>
+    projects.length === others.length &&
+    projects.every((project, i) => project === others[i] || JSON.stringify(project) === JSON.stringify(others[i]));
+
 /** What the screens see: the stored records, newest first, with edits that are still being saved laid over them. */
 export function createProjectView() {
     const records = new Map();
@@ -13,10 +18,9 @@ export function createProjectView() {
         const projects = [...records.keys()]
             .map(shown)
             .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
-        const next = { ...snapshot, ...status, projects };
         // Saving an edit usually shows nothing new, and must not redraw the Editor a second time.
-        if (!status && JSON.stringify(next) === JSON.stringify(snapshot)) return;
-        snapshot = next;
+        if (!status && areSame(projects, snapshot.projects)) return;
+        snapshot = { ...snapshot, ...status, projects };
         listeners.forEach((listener) => listener());
     }
 

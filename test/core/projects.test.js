@@ -118,6 +118,15 @@ describe('a full disk', () => {
     });
 });
 
+test('an edit is announced once, not again when it is saved', async () => {
+    const { app, id } = await oneProject();
+    await app.duplicate(id);
+    const listener = jest.fn();
+    app.subscribe(listener);
+    await app.edit(id, { params: { gamma: 2 } });
+    expect([listener.mock.calls.length, app.project(id).params.gamma]).toEqual([1, 2]);
+});
+
 test('a duplicate has its own photo and no output, and outlives its original', async () => {
     const { app, device, id } = await readyProject();
     const copyId = await app.duplicate(id);
