@@ -16,7 +16,7 @@ async function print(html) {
     try {
         const bytes = Buffer.from(base64, 'base64');
         const whole = bytes.toString('latin1', 0, 4) === '%PDF' && bytes.slice(-1024).includes('%%EOF');
-        if (!whole) throw asNoSpace(new Error('The system made an incomplete PDF.'));
+        if (!whole) throw new Error('The system made an incomplete PDF.');
         return new Uint8Array(bytes);
     } finally {
         deleteCacheCopy(uri);

@@ -2,10 +2,10 @@ import { Children, cloneElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** Buttons that share a line, and wrap when large text needs it. */
-export default function ButtonRow({ children, style }) {
+export default function ButtonRow({ children }) {
     return (
-        <View style={[styles.line, style]}>
-            {Children.map(children, (button) => button && cloneElement(button, { style: styles.share }))}
+        <View style={styles.line}>
+            {Children.map(children, (button) => cloneElement(button, { style: styles.share }))}
         </View>
     );
 }

@@ -9,17 +9,17 @@ const FocusContext = createContext(() => {});
 export const useReportFocus = () => useContext(FocusContext);
 
 /** Scrolls the focused field back into view when the keyboard takes part of the room. */
-export default function FormScroll({ contentStyle, style, children }) {
+export default function FormScroll({ contentStyle, children }) {
     const scroll = useRef();
     const content = useRef();
     const focused = useRef();
-    const port = useRef({ top: 0, height: 0 });
+    const scrolled = useRef(0);
     const reportFocus = useCallback((field) => (focused.current = field), []);
 
     function reveal({ nativeEvent }) {
-        port.current.height = nativeEvent.layout.height;
+        const room = nativeEvent.layout.height;
         focused.current?.measureLayout(content.current, (_x, y, _width, height) => {
-            const hidden = y < port.current.top || y + height > port.current.top + port.current.height;
+            const hidden = y < scrolled.current || y + height > scrolled.current + room;
             if (hidden) scroll.current.scrollTo({ y: y - 8 });
         });
     }
@@ -27,10 +27,10 @@ export default function FormScroll({ contentStyle, style, children }) {
     return (
         <ScrollView
             ref={scroll}
-            style={[shared.fill, style]}
+            style={shared.fill}
             keyboardShouldPersistTaps="handled"
             scrollEventThrottle={100}
-            onScroll={({ nativeEvent }) => (port.current.top = nativeEvent.contentOffset.y)}
+            onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
             onLayout={reveal}
         >
             <View ref={content} collapsable={false} style={contentStyle}>

@@ -1,4 +1,3 @@
-import { explain } from '../../utilities/errors';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 import { useProjects, useStore } from './ProjectsProvider';
@@ -9,7 +8,7 @@ export default function SaveNotice({ id }) {
     const error = useProjects(({ saveErrors }) => saveErrors[id]);
     if (!error) return null;
     return (
-        <Notice title="Changes are not saved" detail={explain(error, error.message).title}>
+        <Notice title="Changes are not saved" detail={error.message}>
             <Button label="Save again" onPress={() => store.edit(id, {})} />
         </Notice>
     );
