@@ -1,4 +1,4 @@
 import { selectionAsync } from 'expo-haptics';
 
 /** A light tick. A device that cannot give one is no failure. */
-export const tick = () => selectionAsync().catch(() => {});
+export const selectionHaptic = () => selectionAsync().catch(() => {});

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { asNoSpace } from './space';
-import { watchOtherTabs } from './tabs';
+import { watchOtherTabs } from './otherTabs';
 
 const put = (key, text) => (text === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, text));
 

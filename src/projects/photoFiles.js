@@ -4,7 +4,7 @@ import { toLuma } from '../photo/luma';
 import { readStoredRgba } from '../photo/readPng';
 import { UserError } from '../utilities/errors';
 import { createPace, runPaced } from '../utilities/pacing';
-import { folderOf, workingPathIn } from './layout';
+import { folderOf, workingPathIn } from './paths';
 
 const THUMBNAIL_EDGE_PX = 160;
 

@@ -2,12 +2,12 @@ import { buildKit } from '../kit/buildKit';
 import { Cancelled, explain, UserError } from '../utilities/errors';
 import { createPace } from '../utilities/pacing';
 import { clip } from '../utilities/text';
-import { buildFolder, photoFolder, RECORD_PREFIX } from './layout';
+import { buildFolder, photoFolder, RECORD_PREFIX } from './paths';
 import { LIMIT_NOTICE, PROJECT_LIMIT } from './limit';
 import { createPhotoFiles } from './photoFiles';
-import { createProjectView } from './projectView';
+import { createShownProjects } from './shownProjects';
 import { edited, NAME_LENGTH, newRecord, NO_OUTPUT, paramsHash } from './record';
-import { createShelf } from './shelf';
+import { createStoredProjects } from './storedProjects';
 
 const COPY_SUFFIX = ' copy';
 const buildLock = (id) => `build/${id}`;
@@ -18,53 +18,53 @@ const buildLock = (id) => `build/${id}`;
  */
 export function createProjectStore({ storage, files, locks, pdf, newId }) {
     const photos = createPhotoFiles(files);
-    const shelf = createShelf({ storage, files, photos });
-    const view = createProjectView();
+    const stored = createStoredProjects({ storage, files, photos });
+    const shown = createShownProjects();
     const builds = new Map();
     const locked = (work) => locks.run('projects', work);
 
-    async function current(id) {
-        const record = await shelf.read(id);
-        return record && shelf.withTrueOutput(record, await locks.isHeld(buildLock(id)));
+    async function readChecked(id) {
+        const record = await stored.read(id);
+        return record && stored.clearStaleOutput(record, await locks.isHeld(buildLock(id)));
     }
 
-    async function existing(id) {
-        const record = await current(id);
+    async function readOrThrow(id) {
+        const record = await readChecked(id);
         if (!record) throw new UserError('This project was deleted');
         return record;
     }
 
     /** Shows what is stored and tidies up to it. Tidying that fails is done again at the next change or launch. */
-    async function settle(id) {
-        const record = await current(id);
-        view.show(id, record);
-        await shelf.tidy(id, record).catch(() => {});
+    async function showAndTidy(id) {
+        const record = await readChecked(id);
+        shown.show(id, record);
+        await stored.tidy(id, record).catch(() => {});
     }
 
     async function commit(record) {
-        await shelf.write(record);
-        view.show(record.id, record);
+        await stored.write(record);
+        shown.show(record.id, record);
     }
 
-    /** One change to one project. Its own outcome is what counts: settling cannot turn it into a failure. */
-    const change = (id, work) => locked(() => work().finally(() => settle(id).catch(() => {})));
+    /** One change to one project. Its own outcome is what counts: tidying cannot turn it into a failure. */
+    const change = (id, work) => locked(() => work().finally(() => showAndTidy(id).catch(() => {})));
 
-    const rebuildIndex = () => locked(shelf.rebuildIndex).catch(() => {});
+    const rebuildIndex = () => locked(stored.rebuildIndex).catch(() => {});
 
     async function load() {
         let unreadable = 0;
         await locked(async () => {
             // A project that cannot be read is left exactly as it is.
-            for (const id of await shelf.allIds()) await settle(id).catch(() => unreadable++);
+            for (const id of await stored.allIds()) await showAndTidy(id).catch(() => unreadable++);
         });
         await rebuildIndex();
-        view.setStatus({ unreadable });
+        shown.setStatus({ unreadable });
     }
 
     async function add(describe) {
         const id = newId();
         await change(id, async () => {
-            if ((await shelf.recordIds()).length >= PROJECT_LIMIT) {
+            if ((await stored.recordIds()).length >= PROJECT_LIMIT) {
                 throw new UserError(LIMIT_NOTICE.title, LIMIT_NOTICE.detail);
             }
             await commit(newRecord({ id, ...(await describe(photoFolder(id, newId()))) }));
@@ -79,7 +79,7 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
     async function duplicate(sourceId) {
         await saveEdits(sourceId);
         return add(async (folder) => {
-            const { name, notes, params, isExample, photo } = await existing(sourceId);
+            const { name, notes, params, isExample, photo } = await readOrThrow(sourceId);
             const copyName = clip(name, NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
             return { name: copyName, notes, params, isExample, photo: await photos.copy(photo, folder) };
         });
@@ -87,7 +87,7 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
 
     const replacePhoto = (id, prepared) =>
         change(id, async () => {
-            const record = await existing(id);
+            const record = await readOrThrow(id);
             const photo = await photos.save(photoFolder(id, newId()), prepared);
             await commit({ ...edited(record, { photo }), isExample: false });
             builds.get(id)?.abort();
@@ -96,8 +96,8 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
     async function remove(id) {
         builds.get(id)?.abort();
         await change(id, async () => {
-            await shelf.erase(id);
-            view.show(id, null);
+            await stored.erase(id);
+            shown.show(id, null);
         });
         await rebuildIndex();
     }
@@ -105,36 +105,36 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
     /** Saves all of a project's waiting edits as one, so a dragged slider does not queue up a write for each step. */
     const saveEdits = (id) =>
         locked(async () => {
-            const changes = view.unsavedEdits(id);
+            const changes = shown.unsavedEdits(id);
             if (!changes) return;
             try {
-                const record = await current(id);
+                const record = await readChecked(id);
                 if (record) await commit(edited(record, changes));
-                view.markSaved(id, changes);
+                shown.markSaved(id, changes);
             } catch (error) {
-                view.markUnsaved(id, error);
+                shown.markUnsaved(id, error);
                 throw error;
             }
-            await settle(id).catch(() => {});
+            await showAndTidy(id).catch(() => {});
         });
 
     /** Takes any of `name`, `notes` and some `params`. They show at once, and stay, with the error, if saving fails. */
     async function edit(id, changes) {
-        if (view.edit(id, changes)) builds.get(id)?.abort();
+        if (shown.edit(id, changes)) builds.get(id)?.abort();
         await saveEdits(id).catch(() => {});
     }
 
     /** Records how a build ended, unless an edit, replacement or delete has taken its place. */
     const endBuild = (id, folder, output) =>
         change(id, async () => {
-            const record = await current(id);
+            const record = await readChecked(id);
             if (record?.output.folder !== folder) throw new Cancelled();
             await commit({ ...record, output });
         });
 
     async function runBuild(id, folder, signal, onStep) {
         const project = await change(id, async () => {
-            const record = await existing(id);
+            const record = await readOrThrow(id);
             await commit({ ...record, output: { state: 'building', folder, files: [] } });
             return record;
         });
@@ -173,11 +173,11 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
         }
     }
 
-    const refresh = (id) => locked(() => settle(id)).catch(() => {});
+    const refresh = (id) => locked(() => showAndTidy(id)).catch(() => {});
 
     return {
-        subscribe: view.subscribe,
-        snapshot: view.snapshot,
+        subscribe: shown.subscribe,
+        snapshot: shown.snapshot,
         /** Follows what other browser tabs save, until the returned function is called. */
         watch: () => storage.watch((key) => key?.startsWith(RECORD_PREFIX) && refresh(key.slice(RECORD_PREFIX.length))),
         load,

@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
 
-import Copy from '../components/common/Copy';
-import Group from '../components/common/Group';
+import AppText from '../components/common/AppText';
+import TitledCard from '../components/common/TitledCard';
 import Screen from '../components/common/Screen';
 import { GUIDANCE } from '../kit/guidance';
 import { shared } from '../styles/theme';
@@ -11,15 +11,15 @@ export default function About() {
         <Screen title="Printing notes">
             <ScrollView contentContainerStyle={shared.page}>
                 {GUIDANCE.map(({ heading, paragraphs }) => (
-                    <Group key={heading} heading={heading}>
+                    <TitledCard key={heading} heading={heading}>
                         {paragraphs.map((paragraph) => (
-                            <Copy key={paragraph}>{paragraph}</Copy>
+                            <AppText key={paragraph}>{paragraph}</AppText>
                         ))}
-                    </Group>
+                    </TitledCard>
                 ))}
-                <Copy kind="small">
+                <AppText kind="small">
                     Lithophane Maker works on this device alone. Nothing leaves it unless you share it.
-                </Copy>
+                </AppText>
             </ScrollView>
         </Screen>
     );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import Button from '../components/common/Button';
 import ConfirmDialog from '../components/common/ConfirmDialog';
-import Copy from '../components/common/Copy';
+import AppText from '../components/common/AppText';
 import Field from '../components/common/Field';
 import FormScroll from '../components/common/FormScroll';
 import Notice from '../components/common/Notice';
@@ -17,7 +17,7 @@ import { useProjects, useStore } from '../components/projects/ProjectsProvider';
 import SaveNotice from '../components/projects/SaveNotice';
 import Thumbnail from '../components/projects/Thumbnail';
 import { isFull, LIMIT_NOTICE } from '../projects/limit';
-import { TEXT_READERS } from '../projects/readers';
+import { TEXT_PARSERS } from '../projects/fieldParsers';
 import { shared } from '../styles/theme';
 import { explain } from '../utilities/errors';
 
@@ -25,7 +25,7 @@ export default function Details({ project, navigation }) {
     const { id, photo } = project;
     const store = useStore();
     const atLimit = useProjects(isFull);
-    const { control, isValid } = useSavedForm(project, TEXT_READERS);
+    const { control, isValid } = useSavedForm(project, TEXT_PARSERS);
     const [{ replacing, deleting, leaving }, setDialog] = useState({});
     const duplicating = useAction();
 
@@ -36,7 +36,7 @@ export default function Details({ project, navigation }) {
     const fieldFor = (name) => ({
         control,
         name,
-        read: TEXT_READERS[name],
+        read: TEXT_PARSERS[name],
         onValue: (value) => store.edit(id, { [name]: value }),
     });
 
@@ -46,14 +46,14 @@ export default function Details({ project, navigation }) {
                 <SaveNotice id={id} />
                 <Field label="Name" returnKeyType="done" {...fieldFor('name')} />
                 <Field label="Notes" multiline {...fieldFor('notes')} />
-                <Copy kind="small">
+                <AppText kind="small">
                     Changes save by themselves. The kit carries both, so changing either clears its files.
-                </Copy>
+                </AppText>
                 <View style={shared.row}>
                     <Thumbnail photo={photo} />
                     <View style={shared.fill}>
-                        <Copy>{`Photo: ${photo.originalWidthPx} × ${photo.originalHeightPx} px`}</Copy>
-                        <Copy kind="small">{`Working copy: ${photo.widthPx} × ${photo.heightPx} px`}</Copy>
+                        <AppText>{`Photo: ${photo.originalWidthPx} × ${photo.originalHeightPx} px`}</AppText>
+                        <AppText kind="small">{`Working copy: ${photo.widthPx} × ${photo.heightPx} px`}</AppText>
                     </View>
                 </View>
                 <Button quiet label="Replace photo" onPress={() => setDialog({ replacing: true })} />
@@ -83,7 +83,7 @@ export default function Details({ project, navigation }) {
                     }}
                     onCancel={close}
                 >
-                    <Copy>A field has an error, so it keeps the text that was last saved.</Copy>
+                    <AppText>A field has an error, so it keeps the text that was last saved.</AppText>
                 </ConfirmDialog>
             )}
         </Screen>

@@ -6,7 +6,7 @@ import ButtonRow from '../components/common/ButtonRow';
 import Screen from '../components/common/Screen';
 import useAction from '../components/common/useAction';
 import BuildDialog from '../components/editor/BuildDialog';
-import DetailSettings from '../components/editor/DetailSettings';
+import SampleSettings from '../components/editor/SampleSettings';
 import EditorLayout from '../components/editor/EditorLayout';
 import EditorPreview from '../components/editor/EditorPreview';
 import SizeSettings from '../components/editor/SizeSettings';
@@ -64,7 +64,7 @@ export default function Editor({ project, navigation }) {
                 </>
                 <>
                     <ToneSettings form={form} params={params} />
-                    <DetailSettings form={form} photo={photo} params={params} />
+                    <SampleSettings form={form} photo={photo} params={params} />
                 </>
             </EditorLayout>
             {replacing && (

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Button from '../components/common/Button';
-import Copy from '../components/common/Copy';
+import AppText from '../components/common/AppText';
 import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
 import FileRow from '../components/files/FileRow';
@@ -25,7 +25,7 @@ export default function Files({ project: { id, output }, navigation }) {
             <Screen title="Files">
                 <View style={shared.centred}>
                     {output.error && <Notice title={output.error} detail="The last build made no files." />}
-                    <Copy kind="heading">Build to create files</Copy>
+                    <AppText kind="heading">Build to create files</AppText>
                     <Button quiet label="Go to the Editor" onPress={() => navigation.goBack()} />
                 </View>
             </Screen>

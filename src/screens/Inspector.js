@@ -9,7 +9,7 @@ import useLayout from '../components/common/useLayout';
 import ModelPanel from '../components/model/ModelPanel';
 import ModelView, { MODES } from '../components/model/ModelView';
 import usePreview from '../components/model/usePreview';
-import useTurn, { VIEWPOINTS } from '../components/model/useTurn';
+import useModelRotation, { VIEWPOINTS } from '../components/model/useModelRotation';
 import { shared } from '../styles/theme';
 
 const MODE_OPTIONS = MODES.map((mode) => [mode, mode]);
@@ -18,11 +18,11 @@ export default function Inspector({ project }) {
     const { isTablet } = useLayout();
     const [mode, setMode] = useState('Solid');
     const preview = usePreview(project);
-    const turn = useTurn();
+    const rotation = useModelRotation();
 
     function look(viewpoint) {
         setMode('Solid');
-        turn.snapTo(viewpoint);
+        rotation.snapTo(viewpoint);
     }
 
     const footer = (
@@ -40,7 +40,7 @@ export default function Inspector({ project }) {
         <Screen title="Inspector" footer={footer}>
             <View style={styles.across}>
                 <View style={shared.fill}>
-                    <ModelView mode={mode} preview={preview} turn={turn} />
+                    <ModelView mode={mode} preview={preview} rotation={rotation} />
                     {isTablet && mode !== 'Section' && (
                         <ModelView mode="Section" preview={preview} style={styles.section} />
                     )}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import Button from '../components/common/Button';
-import Copy from '../components/common/Copy';
+import AppText from '../components/common/AppText';
 import IconButton from '../components/common/IconButton';
 import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
@@ -53,7 +53,7 @@ export default function Projects({ navigation }) {
                 {!launch.error && !launch.loaded && <Spinner label="Loading projects" />}
                 {launch.loaded && (
                     <>
-                        <Copy kind="strong" style={styles.tally}>{`${taken}/${PROJECT_LIMIT}`}</Copy>
+                        <AppText kind="strong" style={styles.tally}>{`${taken}/${PROJECT_LIMIT}`}</AppText>
                         {atLimit && <Notice {...LIMIT_NOTICE} />}
                         {unreadable > 0 && (
                             <Notice

@@ -1,4 +1,4 @@
-import { createLocks } from '../../src/device/tabs';
+import { createLocks } from '../../src/device/locks';
 import { Cancelled } from '../../src/utilities/errors';
 import { card } from '../support/pictures';
 import { launch, newDevice, oneProject, pathsIn, pathsOf, prepared } from '../support/store';

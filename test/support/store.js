@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createLocks } from '../../src/device/tabs';
+import { createLocks } from '../../src/device/locks';
 import { reportHtml } from '../../src/kit/reportHtml';
 import { createProjectStore } from '../../src/projects/projectStore';
 import { memoryFiles, memoryStorage } from './memory';

@@ -1,15 +1,15 @@
 import { StyleSheet } from 'react-native';
 
 import { palette, RADIUS, TOUCH } from '../../styles/theme';
-import Copy from './Copy';
+import AppText from './AppText';
 import Tappable from './Tappable';
 
 export default function Button({ label, quiet, style, ...props }) {
     return (
         <Tappable aria-label={label} style={[styles.shape, quiet && styles.quiet, style]} {...props}>
-            <Copy kind="strong" style={[styles.label, !quiet && styles.onRaspberry]}>
+            <AppText kind="strong" style={[styles.label, !quiet && styles.onRaspberry]}>
                 {label}
-            </Copy>
+            </AppText>
         </Tappable>
     );
 }

@@ -2,7 +2,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette } from '../../styles/theme';
-import Copy from './Copy';
+import AppText from './AppText';
 
 /** Shown for as long as it is mounted. `onDismiss` is Android's back button, and Escape on the web. */
 export default function Dialog({ title, onDismiss, children }) {
@@ -20,9 +20,9 @@ export default function Dialog({ title, onDismiss, children }) {
                 <View style={[styles.outerStripes, { marginTop: top + 12, marginBottom: bottom + 12 }]}>
                     <View style={styles.innerStripes}>
                         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                            <Copy kind="title" style={styles.title}>
+                            <AppText kind="title" style={styles.title}>
                                 {title}
-                            </Copy>
+                            </AppText>
                             {children}
                         </ScrollView>
                     </View>

@@ -1,15 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 
-import Copy from './Copy';
+import AppText from './AppText';
 
 /** A read-only value beside its label. */
 export default function Fact({ label, value, testID }) {
     return (
         <View accessible style={styles.line}>
-            <Copy style={styles.label}>{label}</Copy>
-            <Copy kind="strong" testID={testID} style={styles.value}>
+            <AppText style={styles.label}>{label}</AppText>
+            <AppText kind="strong" testID={testID} style={styles.value}>
                 {value}
-            </Copy>
+            </AppText>
         </View>
     );
 }

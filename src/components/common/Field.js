@@ -3,7 +3,7 @@ import { Controller } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { fonts, palette, shared, TOUCH } from '../../styles/theme';
-import Copy from './Copy';
+import AppText from './AppText';
 import { useReportFocus } from './FormScroll';
 
 /**
@@ -18,8 +18,8 @@ export default function Field({ control, name, label, hint, unit, compact, read,
         <View ref={box} collapsable={false} style={styles.stack}>
             <View style={compact ? shared.row : styles.stack}>
                 <View style={compact && shared.fill}>
-                    <Copy>{unit ? `${label} (${unit})` : label}</Copy>
-                    {hint && <Copy kind="small">{hint}</Copy>}
+                    <AppText>{unit ? `${label} (${unit})` : label}</AppText>
+                    {hint && <AppText kind="small">{hint}</AppText>}
                 </View>
                 <TextInput
                     aria-label={unit ? `${label} in ${unit}` : label}
@@ -43,9 +43,9 @@ export default function Field({ control, name, label, hint, unit, compact, read,
                 />
             </View>
             {error && (
-                <Copy kind="error" role="alert" aria-live="polite">
+                <AppText kind="error" role="alert" aria-live="polite">
                     {error.message}
-                </Copy>
+                </AppText>
             )}
         </View>
     );

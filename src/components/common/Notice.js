@@ -1,16 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 
 import { palette, RADIUS } from '../../styles/theme';
-import Copy from './Copy';
+import AppText from './AppText';
 
 /** Something that is wrong or in the way. Children are the buttons that deal with it. */
 export default function Notice({ title, detail, children }) {
     return (
         <View role="alert" aria-live="polite" style={styles.box}>
-            <Copy kind="strong" style={styles.title}>
+            <AppText kind="strong" style={styles.title}>
                 {title}
-            </Copy>
-            {detail ? <Copy style={styles.detail}>{detail}</Copy> : null}
+            </AppText>
+            {detail ? <AppText style={styles.detail}>{detail}</AppText> : null}
             {children}
         </View>
     );

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { palette, RADIUS, TOUCH } from '../../styles/theme';
-import Copy from './Copy';
+import AppText from './AppText';
 import Tappable from './Tappable';
 
 /** One choice among `options`, which are [value, label] pairs. */
@@ -17,9 +17,9 @@ export default function Segmented({ label, options, value, onChange }) {
                     style={[styles.segment, option === value && styles.chosen]}
                     onPress={() => onChange(option)}
                 >
-                    <Copy kind="strong" style={option === value && styles.chosenLabel}>
+                    <AppText kind="strong" style={option === value && styles.chosenLabel}>
                         {name}
-                    </Copy>
+                    </AppText>
                 </Tappable>
             ))}
         </View>

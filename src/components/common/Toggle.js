@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { palette, shared, TOUCH } from '../../styles/theme';
-import Copy from './Copy';
+import AppText from './AppText';
 import Tappable from './Tappable';
 
 /** A switch whose whole row is the touch target. */
@@ -16,8 +16,8 @@ export default function Toggle({ label, hint, value, onChange }) {
             onPress={() => onChange(!value)}
         >
             <View style={shared.fill}>
-                <Copy>{label}</Copy>
-                <Copy kind="small">{hint}</Copy>
+                <AppText>{label}</AppText>
+                <AppText kind="small">{hint}</AppText>
             </View>
             <View style={[styles.track, value && styles.on]}>
                 <View style={styles.knob} />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { palette, TOUCH } from '../../styles/theme';
-import Copy from './Copy';
+import AppText from './AppText';
 import IconButton from './IconButton';
 
 /** `action` is the props of an icon button for the right end. */
@@ -17,9 +17,9 @@ export default function TopBar({ title, action }) {
                     <IconButton icon="back" label="Back" colour={palette.white} onPress={() => navigation.goBack()} />
                 )}
             </View>
-            <Copy kind="title" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
+            <AppText kind="title" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.title}>
                 {title}
-            </Copy>
+            </AppText>
             <View style={styles.end}>{action && <IconButton colour={palette.white} {...action} />}</View>
         </SafeAreaView>
     );

@@ -4,7 +4,7 @@ import { BUILD_STEPS } from '../../kit/buildKit';
 import { palette, shared } from '../../styles/theme';
 import { explain } from '../../utilities/errors';
 import Button from '../common/Button';
-import Copy from '../common/Copy';
+import AppText from '../common/AppText';
 import Dialog from '../common/Dialog';
 import Icon from '../common/Icon';
 import Notice from '../common/Notice';
@@ -33,7 +33,7 @@ export default function BuildDialog({ step, error, onCancel, onClose }) {
                         {i === current && <ActivityIndicator aria-label={name} color={palette.raspberry} />}
                         {i > current && <View style={styles.waiting} />}
                     </View>
-                    <Copy kind={i === current ? 'strong' : undefined}>{name}</Copy>
+                    <AppText kind={i === current ? 'strong' : undefined}>{name}</AppText>
                 </View>
             ))}
             <Button quiet label="Cancel" onPress={onCancel} />

@@ -4,19 +4,19 @@ import { shared } from '../../styles/theme';
 import useLayout from '../common/useLayout';
 import ModelView from '../model/ModelView';
 import usePreview from '../model/usePreview';
-import useTurn from '../model/useTurn';
+import useModelRotation from '../model/useModelRotation';
 
 /** The Tone picture, joined on a tablet by the model and the section side by side. `size` marks its edges. */
 export default function EditorPreview({ project, size }) {
     const { isTablet, isWide } = useLayout();
     const preview = usePreview(project);
-    const turn = useTurn();
+    const rotation = useModelRotation();
     return (
         <View style={[shared.fill, isWide && styles.across]}>
             <ModelView mode="Tone" preview={preview} marks={size} />
             {isTablet && (
                 <View style={[styles.across, isWide ? styles.double : shared.fill]}>
-                    <ModelView mode="Solid" preview={preview} turn={turn} />
+                    <ModelView mode="Solid" preview={preview} rotation={rotation} />
                     <ModelView mode="Section" preview={preview} />
                 </View>
             )}

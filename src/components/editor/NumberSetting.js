@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Platform, View } from 'react-native';
 
 import { RANGES } from '../../engine/params';
-import { NUMBER_READERS } from '../../projects/readers';
+import { NUMBER_PARSERS } from '../../projects/fieldParsers';
 import Field from '../common/Field';
 import RangeSlider from './RangeSlider';
 
@@ -21,7 +21,7 @@ function NumberSetting({ form, name, label, hint, value, step = 0.05, band }) {
                 label={label}
                 hint={hint}
                 unit={range.unit}
-                read={NUMBER_READERS[name]}
+                read={NUMBER_PARSERS[name]}
                 keyboardType={range.min < 0 ? SIGNED_KEYPAD : 'decimal-pad'}
                 returnKeyType="done"
                 autoCorrect={false}

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { tick } from '../../device/haptics';
+import { selectionHaptic } from '../../device/haptics';
 import { isArc, SHAPES } from '../../engine/params';
 import { heightLabel, validWidths } from '../../engine/sizing';
 import { mm, mmRange } from '../../utilities/format';
 import Fact from '../common/Fact';
-import Group from '../common/Group';
+import TitledCard from '../common/TitledCard';
 import Segmented from '../common/Segmented';
 import NumberSetting from './NumberSetting';
 import WidthProblem from './WidthProblem';
@@ -18,12 +18,12 @@ export default function SizeSettings({ form, photo, params, size, onReplace }) {
     const show = (text) => (size ? text(size) : '–');
 
     function chooseShape(shape) {
-        tick();
+        selectionHaptic();
         form.save({ shape });
     }
 
     return (
-        <Group>
+        <TitledCard>
             <NumberSetting
                 form={form}
                 name="widthMm"
@@ -50,6 +50,6 @@ export default function SizeSettings({ form, photo, params, size, onReplace }) {
                     />
                 </>
             )}
-        </Group>
+        </TitledCard>
     );
 }

@@ -1,11 +1,11 @@
 import { BORDER_MM } from '../../engine/relief';
-import Group from '../common/Group';
+import TitledCard from '../common/TitledCard';
 import Toggle from '../common/Toggle';
 import NumberSetting from './NumberSetting';
 
 export default function ThicknessSettings({ form, params }) {
     return (
-        <Group heading="Thickness">
+        <TitledCard heading="Thickness">
             <NumberSetting form={form} name="minThkMm" label="Minimum thickness" value={params.minThkMm} />
             <NumberSetting form={form} name="maxThkMm" label="Maximum thickness" value={params.maxThkMm} />
             <Toggle
@@ -14,6 +14,6 @@ export default function ThicknessSettings({ form, params }) {
                 value={params.border}
                 onChange={(border) => form.save({ border })}
             />
-        </Group>
+        </TitledCard>
     );
 }

@@ -1,10 +1,10 @@
-import Group from '../common/Group';
+import TitledCard from '../common/TitledCard';
 import Toggle from '../common/Toggle';
 import NumberSetting from './NumberSetting';
 
 export default function ToneSettings({ form, params }) {
     return (
-        <Group heading="Picture">
+        <TitledCard heading="Picture">
             <NumberSetting form={form} name="brightness" label="Brightness" value={params.brightness} />
             <NumberSetting form={form} name="contrast" label="Contrast" value={params.contrast} />
             <NumberSetting form={form} name="gamma" label="Gamma" value={params.gamma} />
@@ -20,6 +20,6 @@ export default function ToneSettings({ form, params }) {
                 value={params.invert}
                 onChange={(invert) => form.save({ invert })}
             />
-        </Group>
+        </TitledCard>
     );
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { NUMBER_READERS } from '../../projects/readers';
+import { NUMBER_PARSERS } from '../../projects/fieldParsers';
 import { readNumber } from '../../utilities/typedNumber';
 import useSavedForm from '../common/useSavedForm';
 import { useStore } from '../projects/ProjectsProvider';
@@ -9,7 +9,7 @@ import { useStore } from '../projects/ProjectsProvider';
 /** The Editor's fields. `typedWidth` is the width field's number even when out of range, and null when unreadable. */
 export default function useParamsForm({ id, params }) {
     const store = useStore();
-    const { control, setValue, isValid } = useSavedForm(params, NUMBER_READERS);
+    const { control, setValue, isValid } = useSavedForm(params, NUMBER_PARSERS);
     const typed = readNumber(useWatch({ control, name: 'widthMm' }), 'mm');
 
     const form = useMemo(() => {

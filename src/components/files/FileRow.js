@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { baseName, KIT_FILES } from '../../kit/fileNames';
 import { palette, shared } from '../../styles/theme';
 import { fileSize } from '../../utilities/format';
-import Copy from '../common/Copy';
+import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import Tappable from '../common/Tappable';
 
@@ -16,15 +16,15 @@ export default function FileRow({ file, onShare, onView }) {
         <View style={[shared.card, styles.line]}>
             <Body style={[shared.row, styles.body]} {...opening}>
                 <View style={shared.fill}>
-                    <Copy>
-                        <Copy kind="strong">{KIT_FILES[file.kind].label}</Copy> · {fileSize(file.bytes)}
-                    </Copy>
-                    <Copy kind="small">{name}</Copy>
+                    <AppText>
+                        <AppText kind="strong">{KIT_FILES[file.kind].label}</AppText> · {fileSize(file.bytes)}
+                    </AppText>
+                    <AppText kind="small">{name}</AppText>
                 </View>
                 {onView && (
-                    <Copy kind="strong" style={styles.view}>
+                    <AppText kind="strong" style={styles.view}>
                         View
-                    </Copy>
+                    </AppText>
                 )}
             </Body>
             <IconButton icon="share" label={`Share ${name}`} colour={palette.raspberry} onPress={onShare} />

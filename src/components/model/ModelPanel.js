@@ -8,7 +8,7 @@ import { widthLabel } from '../../kit/facts';
 import { palette } from '../../styles/theme';
 import { boxSize, count, gridSize, mm, mmRange } from '../../utilities/format';
 import Fact from '../common/Fact';
-import Group from '../common/Group';
+import TitledCard from '../common/TitledCard';
 
 function meshFacts(size) {
     const { vertices, triangles } = meshCounts(size);
@@ -40,11 +40,11 @@ export default function ModelPanel({ project: { photo, params }, preview: { reli
     return (
         <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
             {Object.entries(groups).map(([heading, facts]) => (
-                <Group key={heading} heading={heading}>
+                <TitledCard key={heading} heading={heading}>
                     {Object.entries(facts ?? {}).map(([label, value]) => (
                         <Fact key={label} label={label} value={value} testID={`${heading}: ${label}`} />
                     ))}
-                </Group>
+                </TitledCard>
             ))}
         </ScrollView>
     );

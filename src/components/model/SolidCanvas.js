@@ -4,7 +4,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 /** The mesh in a GL context of a fixed size. Throws where there is no WebGL 2. */
-export default function SolidCanvas({ box, preview, turn: { yaw, pitch } }) {
+export default function SolidCanvas({ box, preview, rotation: { yaw, pitch } }) {
     // Android makes a new context whenever it has destroyed the surface.
     const [gl, setGl] = useState(null);
     const scene = useRef(null);

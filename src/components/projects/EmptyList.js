@@ -2,17 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { shared } from '../../styles/theme';
 import Button from '../common/Button';
-import Copy from '../common/Copy';
+import AppText from '../common/AppText';
 
 export default function EmptyList({ onNew, onExample }) {
     return (
         <View style={shared.centred}>
-            <Copy kind="title" style={styles.centre}>
+            <AppText kind="title" style={styles.centre}>
                 No projects yet
-            </Copy>
-            <Copy style={[styles.narrow, styles.centre]}>
+            </AppText>
+            <AppText style={[styles.narrow, styles.centre]}>
                 Turn a photo into a panel to print, which shows the picture when lit from behind.
-            </Copy>
+            </AppText>
             <Button label="New project" style={styles.narrow} onPress={onNew} />
             <Button quiet label="Try example" style={styles.narrow} onPress={onExample} />
         </View>

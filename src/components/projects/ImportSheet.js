@@ -5,7 +5,7 @@ import pickers from '../../device/pickers';
 import { palette } from '../../styles/theme';
 import { explain, PhotoAccessDenied } from '../../utilities/errors';
 import Button from '../common/Button';
-import Copy from '../common/Copy';
+import AppText from '../common/AppText';
 import Dialog from '../common/Dialog';
 import Notice from '../common/Notice';
 import useImport from './useImport';
@@ -32,7 +32,7 @@ export default function ImportSheet({ replaceId, isExample, pick, onDone, onCanc
             )}
             {busy ? (
                 <>
-                    <Copy>Preparing the photo…</Copy>
+                    <AppText>Preparing the photo…</AppText>
                     <View
                         accessible
                         role="progressbar"
@@ -46,7 +46,9 @@ export default function ImportSheet({ replaceId, isExample, pick, onDone, onCanc
                     </View>
                 </>
             ) : (
-                <Copy kind="small">One still picture, up to 40 MB and 40 megapixels. It stays on this device.</Copy>
+                <AppText kind="small">
+                    One still picture, up to 40 MB and 40 megapixels. It stays on this device.
+                </AppText>
             )}
             <Button label="Photos" disabled={busy} onPress={() => start(pickers.library)} />
             <Button label="Browse files" disabled={busy} onPress={() => start(pickers.browser)} />

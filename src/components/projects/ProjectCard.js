@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { shapeName } from '../../engine/params';
 import { palette, shared } from '../../styles/theme';
 import { mm, shortDate } from '../../utilities/format';
-import Copy from '../common/Copy';
+import AppText from '../common/AppText';
 import IconButton from '../common/IconButton';
 import Tappable from '../common/Tappable';
 import Thumbnail from './Thumbnail';
@@ -24,15 +24,15 @@ export default function ProjectCard({ project, onOpen, onMenu }) {
             >
                 <Thumbnail photo={photo} />
                 <View style={shared.fill}>
-                    <Copy kind="strong" numberOfLines={2} style={styles.name}>
+                    <AppText kind="strong" numberOfLines={2} style={styles.name}>
                         {name}
-                    </Copy>
-                    <Copy kind="small">{summary}</Copy>
+                    </AppText>
+                    <AppText kind="small">{summary}</AppText>
                     <View style={styles.status}>
-                        <Copy kind="small">{shortDate(updatedAt)}</Copy>
-                        <Copy kind="strong" style={[styles.badge, isReady && styles.ready]}>
+                        <AppText kind="small">{shortDate(updatedAt)}</AppText>
+                        <AppText kind="strong" style={[styles.badge, isReady && styles.ready]}>
                             {badge}
-                        </Copy>
+                        </AppText>
                     </View>
                 </View>
             </Tappable>

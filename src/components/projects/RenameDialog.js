@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 
-import { TEXT_READERS } from '../../projects/readers';
+import { TEXT_PARSERS } from '../../projects/fieldParsers';
 import ConfirmDialog from '../common/ConfirmDialog';
 import Field from '../common/Field';
 import { useStore } from './ProjectsProvider';
@@ -9,7 +9,7 @@ export default function RenameDialog({ project, onClose }) {
     const store = useStore();
     const { control, handleSubmit } = useForm({ mode: 'onChange', defaultValues: { name: project.name } });
     const save = handleSubmit(({ name }) => {
-        store.edit(project.id, { name: TEXT_READERS.name(name).value });
+        store.edit(project.id, { name: TEXT_PARSERS.name(name).value });
         onClose();
     });
     return (
@@ -18,7 +18,7 @@ export default function RenameDialog({ project, onClose }) {
                 control={control}
                 name="name"
                 label="Name"
-                read={TEXT_READERS.name}
+                read={TEXT_PARSERS.name}
                 autoFocus
                 selectTextOnFocus
                 onSubmitEditing={save}

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { shared } from '../../styles/theme';
 import Button from '../common/Button';
-import Copy from '../common/Copy';
+import AppText from '../common/AppText';
 import Screen from '../common/Screen';
 import { useProjects } from './ProjectsProvider';
 
@@ -14,7 +14,7 @@ export default function withProject(ProjectScreen) {
         return (
             <Screen title="Project">
                 <View style={shared.centred}>
-                    <Copy>This project was deleted.</Copy>
+                    <AppText>This project was deleted.</AppText>
                     <Button label="Show projects" onPress={() => navigation.popToTop()} />
                 </View>
             </Screen>

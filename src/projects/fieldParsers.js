@@ -1,11 +1,11 @@
-// How each field's text becomes a saved value. A reader returns { value } or { error }.
+// How each field's text becomes a saved value. A parser returns { value } or { error }.
 import * as v from 'valibot';
 
 import { RANGES } from '../engine/params';
 import { readNumber } from '../utilities/typedNumber';
 import { nameSchema, notesSchema } from './record';
 
-const numberReader =
+const numberParser =
     ({ min, max, decimals, unit }) =>
     (text) => {
         const value = readNumber(text, unit);
@@ -17,13 +17,13 @@ const numberReader =
         return { value };
     };
 
-const textReader = (schema) => (text) => {
+const textParser = (schema) => (text) => {
     const { success, output, issues } = v.safeParse(schema, text);
     return success ? { value: output } : { error: issues[0].message };
 };
 
-export const NUMBER_READERS = Object.fromEntries(
-    Object.entries(RANGES).map(([key, range]) => [key, numberReader(range)]),
+export const NUMBER_PARSERS = Object.fromEntries(
+    Object.entries(RANGES).map(([key, range]) => [key, numberParser(range)]),
 );
 
-export const TEXT_READERS = { name: textReader(nameSchema), notes: textReader(notesSchema) };
+export const TEXT_PARSERS = { name: textParser(nameSchema), notes: textParser(notesSchema) };

@@ -13,11 +13,11 @@ import {
     recordKey,
     ROOT,
     workingPathIn,
-} from './layout';
+} from './paths';
 import { photoRecord } from './photoFiles';
 import { newRecord, NO_OUTPUT, paramsHash, parseRecord, serialize } from './record';
 
-export function createShelf({ storage, files, photos }) {
+export function createStoredProjects({ storage, files, photos }) {
     const write = (record) => storage.set(recordKey(record.id), serialize(record));
 
     const contents = async (id) => (await files.list(projectFolder(id))).map((name) => `${projectFolder(id)}/${name}`);
@@ -61,7 +61,7 @@ export function createShelf({ storage, files, photos }) {
     }
 
     /** The record, without an output that is stale, incomplete, or left "building" by a build that is not running. */
-    async function withTrueOutput(record, isBuilding) {
+    async function clearStaleOutput(record, isBuilding) {
         const { state } = record.output;
         if (state === 'ready' ? await outputIsWhole(record) : state !== 'building' || isBuilding) return record;
         const cleared = { ...record, output: NO_OUTPUT };
@@ -101,5 +101,5 @@ export function createShelf({ storage, files, photos }) {
 
     const rebuildIndex = async () => storage.set(INDEX_KEY, JSON.stringify((await recordIds()).sort()));
 
-    return { read, write, erase, withTrueOutput, tidy, recordIds, allIds, rebuildIndex };
+    return { read, write, erase, clearStaleOutput, tidy, recordIds, allIds, rebuildIndex };
 }

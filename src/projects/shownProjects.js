@@ -6,7 +6,7 @@ const areSame = (projects, others) =>
     projects.every((project, i) => project === others[i] || JSON.stringify(project) === JSON.stringify(others[i]));
 
 /** What the screens see: the stored records, newest first, with edits that are still being saved laid over them. */
-export function createProjectView() {
+export function createShownProjects() {
     const records = new Map();
     const unsaved = new Map();
     const listeners = new Set();

@@ -1,4 +1,4 @@
-// A phone runs one copy of the app: its locks are its own, and nobody else writes its storage.
+// A phone runs one copy of the app, so its locks are its own.
 import { Mutex } from 'async-mutex';
 
 export function createLocks() {
@@ -8,5 +8,3 @@ export function createLocks() {
         isHeld: async (name) => mutexes[name]?.isLocked() ?? false,
     };
 }
-
-export const watchOtherTabs = () => () => {};

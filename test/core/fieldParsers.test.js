@@ -1,5 +1,5 @@
 import { RANGES } from '../../src/engine/params';
-import { NUMBER_READERS, TEXT_READERS } from '../../src/projects/readers';
+import { NUMBER_PARSERS, TEXT_PARSERS } from '../../src/projects/fieldParsers';
 
 test.each([
     ['widthMm', '100,5', 100.5],
@@ -16,13 +16,13 @@ test.each([
     ['brightness', '+.3', 0.3],
     ['brightness', '-0', 0],
 ])('%s reads %j as %f', (name, text, value) => {
-    expect(NUMBER_READERS[name](text)).toEqual({ value });
+    expect(NUMBER_PARSERS[name](text)).toEqual({ value });
 });
 
 test.each(['', 'mm', 'abc', '10 cm', '4 in', '1e2', '0x64', '1,000.5', '1 00', '100..5', 'Infinity', '10²'])(
     'a width of %j is not guessed at',
     (text) => {
-        expect(NUMBER_READERS.widthMm(text)).toEqual({ error: 'Enter a number from 50 to 180 mm' });
+        expect(NUMBER_PARSERS.widthMm(text)).toEqual({ error: 'Enter a number from 50 to 180 mm' });
     },
 );
 
@@ -32,7 +32,7 @@ test.each([
     ['gamma', '3.01', 'Must be from 0.3 to 3'],
     ['gamma', '1 mm', 'Enter a number from 0.3 to 3'],
 ])('%s refuses %j: %s', (name, text, error) => {
-    expect(NUMBER_READERS[name](text)).toEqual({ error });
+    expect(NUMBER_PARSERS[name](text)).toEqual({ error });
 });
 
 test('no valid minimum thickness reaches a valid maximum', () => {
@@ -40,10 +40,10 @@ test('no valid minimum thickness reaches a valid maximum', () => {
 });
 
 test('a name is one line of 1 to 60 characters, and notes are kept as typed', () => {
-    expect(TEXT_READERS.name('  a\n b ')).toEqual({ value: 'a b' });
-    expect(TEXT_READERS.name('🌄'.repeat(60))).toEqual({ value: '🌄'.repeat(60) });
-    expect(TEXT_READERS.name(' ')).toEqual({ error: 'Enter a name' });
-    expect(TEXT_READERS.name('x'.repeat(61))).toEqual({ error: 'Use at most 60 characters' });
-    expect(TEXT_READERS.notes(' a\n\nb ')).toEqual({ value: ' a\n\nb ' });
-    expect(TEXT_READERS.notes('x'.repeat(2001))).toEqual({ error: 'Use at most 2000 characters' });
+    expect(TEXT_PARSERS.name('  a\n b ')).toEqual({ value: 'a b' });
+    expect(TEXT_PARSERS.name('🌄'.repeat(60))).toEqual({ value: '🌄'.repeat(60) });
+    expect(TEXT_PARSERS.name(' ')).toEqual({ error: 'Enter a name' });
+    expect(TEXT_PARSERS.name('x'.repeat(61))).toEqual({ error: 'Use at most 60 characters' });
+    expect(TEXT_PARSERS.notes(' a\n\nb ')).toEqual({ value: ' a\n\nb ' });
+    expect(TEXT_PARSERS.notes('x'.repeat(2001))).toEqual({ error: 'Use at most 2000 characters' });
 });

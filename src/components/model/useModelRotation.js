@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { tick } from '../../device/haptics';
+import { selectionHaptic } from '../../device/haptics';
 
 /** In radians. Edge looks down on the top edge, which shows both the curve and the thickness. */
 export const VIEWPOINTS = {
@@ -15,7 +15,7 @@ const RADIANS_PER_POINT = 0.01;
 const FULL_TURN = 2 * Math.PI;
 
 /** How the model is turned: `yaw` and `pitch`, the `drag` that changes them, and `snapTo` a viewpoint. */
-export default function useTurn() {
+export default function useModelRotation() {
     const yaw = useSharedValue(VIEWPOINTS.Oblique.yaw);
     const pitch = useSharedValue(VIEWPOINTS.Oblique.pitch);
 
@@ -27,7 +27,7 @@ export default function useTurn() {
         });
 
         function snapTo(viewpoint) {
-            tick();
+            selectionHaptic();
             for (const [name, angle] of Object.entries({ yaw, pitch })) {
                 // The short way round, however many turns the model has been given.
                 const target = VIEWPOINTS[viewpoint][name];

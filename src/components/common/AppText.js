@@ -3,7 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 import { fonts, palette } from '../../styles/theme';
 
 /** All of the app's text. `kind` is a style below. */
-export default function Copy({ kind, style, ...props }) {
+export default function AppText({ kind, style, ...props }) {
     const isHeading = kind === 'title' || kind === 'heading';
     return <Text role={isHeading ? 'heading' : undefined} style={[styles.body, styles[kind], style]} {...props} />;
 }

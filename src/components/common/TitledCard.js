@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { shared } from '../../styles/theme';
-import Copy from './Copy';
+import AppText from './AppText';
 
-export default function Group({ heading, children }) {
+export default function TitledCard({ heading, children }) {
     return (
         <View style={[shared.card, styles.inside]}>
-            {heading && <Copy kind="heading">{heading}</Copy>}
+            {heading && <AppText kind="heading">{heading}</AppText>}
             {children}
         </View>
     );
