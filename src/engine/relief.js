@@ -2,16 +2,27 @@ import { applyTone, mirrorRows } from './tone';
 
 export const BORDER_MM = 2;
 
-/** Grid lines from 0 to `lengthMm`, and how many at each end lie in the border. */
-function gridLines(lengthMm, samples, border) {
-    const lines = Float64Array.from({ length: samples }, (_, i) => (lengthMm * i) / (samples - 1));
+/** How many of the grid lines at each end of `lengthMm` lie in the border. */
+function linesInBorder(lengthMm, samples, border) {
     // Only a size that cannot be built is too small for a border, but its preview is still drawn.
-    if (!border || lengthMm < 3 * BORDER_MM) return { lines, band: 0 };
-    // The nearest inner line moves onto the border's edge, so the band is exact at any spacing.
-    const edge = Math.max(1, Math.round(BORDER_MM / lines[1]));
-    lines[edge] = BORDER_MM;
-    lines[samples - 1 - edge] = lengthMm - BORDER_MM;
-    return { lines, band: edge + 1 };
+    if (!border || lengthMm < 3 * BORDER_MM) return 0;
+    return 1 + Math.max(1, Math.round(BORDER_MM / (lengthMm / (samples - 1))));
+}
+
+/** How many `columns` at each side, and `rows` at the top and bottom, the border covers. */
+export const borderSamples = (size, { border }) => ({
+    columns: linesInBorder(size.widthMm, size.gridW, border),
+    rows: linesInBorder(size.heightMm, size.gridH, border),
+});
+
+function gridLines(lengthMm, samples, inBorder) {
+    const lines = Float64Array.from({ length: samples }, (_, i) => (lengthMm * i) / (samples - 1));
+    if (inBorder) {
+        // The nearest inner line moves onto the border's edge, so the band is exact at any spacing.
+        lines[inBorder - 1] = BORDER_MM;
+        lines[samples - inBorder] = lengthMm - BORDER_MM;
+    }
+    return lines;
 }
 
 /**
@@ -24,13 +35,13 @@ export function makeRelief(grays, size, params) {
     const thickness = applyTone(grays, params, maxThkMm, minThkMm);
     if (params.flipH) mirrorRows(thickness, gridW);
 
-    const across = gridLines(size.widthMm, gridW, params.border);
-    const down = gridLines(size.heightMm, gridH, params.border);
-    thickness.fill(maxThkMm, 0, down.band * gridW).fill(maxThkMm, (gridH - down.band) * gridW);
-    for (let at = 0; across.band && at < thickness.length; at += gridW) {
-        thickness.fill(maxThkMm, at, at + across.band).fill(maxThkMm, at + gridW - across.band, at + gridW);
+    const { columns, rows } = borderSamples(size, params);
+    thickness.fill(maxThkMm, 0, rows * gridW).fill(maxThkMm, (gridH - rows) * gridW);
+    for (let at = 0; columns && at < thickness.length; at += gridW) {
+        thickness.fill(maxThkMm, at, at + columns).fill(maxThkMm, at + gridW - columns, at + gridW);
     }
-    return { gridW, gridH, xs: across.lines, ys: down.lines, thickness };
+    const xs = gridLines(size.widthMm, gridW, columns);
+    return { gridW, gridH, xs, ys: gridLines(size.heightMm, gridH, rows), thickness };
 }
 
 /** [x, thickness] across the width at half the height, which falls between two rows when their number is even. */

@@ -2,9 +2,9 @@
 import * as fc from 'fast-check';
 
 import { couponMesh } from '../../src/engine/coupon';
-import { boundingBox, meshCounts, meshPositions, meshStrips } from '../../src/engine/mesh';
+import { meshCounts } from '../../src/engine/mesh';
+import { modelSlices } from '../../src/engine/model';
 import { DEFAULT_PARAMS, SHAPES } from '../../src/engine/params';
-import { makeRelief, midSection } from '../../src/engine/relief';
 import { sampleGrid } from '../../src/engine/sampling';
 import { exportSize, validWidths } from '../../src/engine/sizing';
 import { stlChunks, stlSize } from '../../src/engine/stl';
@@ -23,10 +23,9 @@ const photoOf = ({ width, height }) => ({ originalWidthPx: width, originalHeight
 function model(picture, changes, original = picture) {
     const params = { ...DEFAULT_PARAMS, samples: 128, ...changes };
     const size = exportSize(photoOf(original), params);
-    const relief = makeRelief(runNow(sampleGrid(picture, size)), size, params);
-    const mesh = { positions: meshPositions(relief, params), strips: meshStrips(size) };
+    const { mesh, section, stats } = runNow(modelSlices(picture, size, params));
     const stl = stlOf(mesh);
-    return { size, relief, mesh, stl, front: frontOf(stl, params.widthMm, SHAPES[params.shape].degrees) };
+    return { size, section, stats, mesh, stl, front: frontOf(stl, params.widthMm, SHAPES[params.shape].degrees) };
 }
 
 const expectNear = (actual, expected, tolerance = TOLERANCE_MM) =>
@@ -186,18 +185,18 @@ test('a photo smaller than the grid is interpolated', () => {
 });
 
 test('the section is the thickness at half the height', () => {
-    const section = midSection(model(draw(256, 256, (_, y) => Math.floor(y))).relief);
+    const { section } = model(draw(256, 256, (_, y) => Math.floor(y)));
     expect([section.length, section[0][0], section.at(-1)[0]]).toEqual([128, 0, 100]);
     expectNear(section[60][1], 1.9, 1e-5);
 });
 
 test.each(Object.keys(SHAPES))('the largest box of %s is that of a black picture', (shape) => {
-    const { size, mesh, stl } = model(
+    const { size, stats, stl } = model(
         draw(4, 3, () => 0),
         { shape },
     );
     Object.values(size.largestBox).forEach((length, axis) => expectNear(length, stl.size[axis], 0.005));
-    expect(Object.values(boundingBox(mesh.positions))).toEqual(stl.size);
+    expect(Object.values(stats.bbox)).toEqual(stl.size);
 });
 
 test('the Solid view is given the same triangles as the file', () => {
