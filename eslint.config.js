@@ -19,6 +19,18 @@ module.exports = defineConfig([
         languageOptions: { globals: globals.node },
     },
     { files: ['test/**'], ignores: ['test/browser/**'], languageOptions: { globals: globals.jest } },
+    {
+        files: ['src/**'],
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                {
+                    selector: "CallExpression[callee.property.name='catch'] > ArrowFunctionExpression[params.length=0]",
+                    message: 'Pass an error that is not shown to logHidden.',
+                },
+            ],
+        },
+    },
     mayNotImport('device', UI),
     mayNotImport('projects', PLATFORM),
     mayNotImport('{kit,photo}', [...PLATFORM, '**/projects/**']),

@@ -1,6 +1,6 @@
 const { findChromium } = require('./scripts/chromium');
 
-const ADDRESS = '127.0.0.1:4817';
+const ADDRESS = `127.0.0.1:${process.env.TEST_PORT ?? 4817}`;
 
 module.exports = {
     testDir: 'test/browser',

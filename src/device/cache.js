@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { logHidden } from '../utilities/errors';
 import { comparableUri } from './uris';
 
 export const OWN_CACHE = 'Import';
@@ -8,8 +9,9 @@ const CACHE_FOLDERS = [OWN_CACHE, 'ImagePicker', 'DocumentPicker', 'ImageManipul
 function tryDelete(entry) {
     try {
         if (entry.exists) entry.delete();
-    } catch {
+    } catch (error) {
         // The sweep at the next launch tries again.
+        logHidden(error);
     }
 }
 

@@ -7,7 +7,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { getPendingResultAsync, launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
 
-import { PhotoAccessDenied, UserError } from '../utilities/errors';
+import { logHidden, PhotoAccessDenied, UserError } from '../utilities/errors';
 import { deleteCacheCopy, isCacheCopy, OWN_CACHE } from './cache';
 import { asNoSpace } from './space';
 import storage from './storage';
@@ -62,7 +62,7 @@ const pickers = {
         try {
             return librarySource(await launchImageLibraryAsync(UNALTERED).catch(notHandedOver));
         } finally {
-            await storage.remove(INTENT_KEY).catch(() => {});
+            await storage.remove(INTENT_KEY).catch(logHidden);
         }
     },
 
@@ -84,9 +84,9 @@ const pickers = {
     /** The pick that Android parked when it destroyed the app, as { ...intent, pick }, or null. */
     async resume() {
         const parked = getPendingResultAsync();
-        if ((await parked.catch(() => true)) === null) return null;
-        const intent = await storage.get(INTENT_KEY).catch(() => null);
-        await storage.remove(INTENT_KEY).catch(() => {});
+        if ((await parked.catch(logHidden)) === null) return null;
+        const intent = (await storage.get(INTENT_KEY).catch(logHidden)) ?? null;
+        await storage.remove(INTENT_KEY).catch(logHidden);
         return { ...JSON.parse(intent), pick: () => parked.then(librarySource, notHandedOver) };
     },
 

@@ -1,14 +1,11 @@
 import { Paths } from 'expo-file-system';
 
-import { NoSpaceError } from '../utilities/errors';
-
-// The system reports raw free space, so writes start to fail somewhat above zero.
-const NEARLY_FULL_BYTES = 20_000_000;
+import { LEAST_FREE_BYTES, NoSpaceError } from '../utilities/errors';
 
 /** In bytes, or null where the system does not say. */
 export const freeSpace = async () => Paths.availableDiskSpace ?? null;
 
-export const isNearlyFull = () => (Paths.availableDiskSpace ?? Infinity) < NEARLY_FULL_BYTES;
+export const isNearlyFull = () => (Paths.availableDiskSpace ?? Infinity) < LEAST_FREE_BYTES;
 
 /** Phones have no error code for a full disk, and iOS words it in the user's language. Call this before cleaning up. */
 export function asNoSpace(error, otherwise = error) {

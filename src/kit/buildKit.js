@@ -1,9 +1,8 @@
 import { strToU8 } from 'fflate';
 
 import { couponMesh } from '../engine/coupon';
-import { boundingBox, meshCounts, meshPositions, meshStrips } from '../engine/mesh';
-import { makeRelief, midSection } from '../engine/relief';
-import { sampleGrid } from '../engine/sampling';
+import { meshCounts } from '../engine/mesh';
+import { modelSlices } from '../engine/model';
 import { exportSize, heightProblem } from '../engine/sizing';
 import { stlChunks, stlSize } from '../engine/stl';
 import { adjustPicture } from '../engine/tone';
@@ -21,23 +20,9 @@ export const BUILD_STEPS = ['Mesh', 'STL', 'Coupon', 'PDF', 'ZIP'];
 // For the small files, and because a phone reports raw free space, of which an app cannot use all.
 const SPARE_BYTES = 5_000_000;
 
-function* modelSlices(picture, size, params) {
-    const relief = makeRelief(yield* sampleGrid(picture, size), size, params);
-    yield;
-    const positions = meshPositions(relief, params);
-    yield;
-    const strips = meshStrips(size);
-    yield;
-    const { widthMm, heightMm, gridW, gridH, spacingMm } = size;
-    const stats = { widthMm, heightMm, gridW, gridH, spacingMm, ...meshCounts(size), bbox: boundingBox(positions) };
-    return { mesh: { positions, strips }, section: midSection(relief), stats };
-}
-
-async function checkSpace(files, size, picture) {
-    // Each file is written twice: by itself, and in the ZIP.
-    const needed = 2 * (stlSize(meshCounts(size).triangles) + picture.data.length) + SPARE_BYTES;
-    if (((await files.freeSpace()) ?? Infinity) < needed) throw new NoSpaceError();
-}
+/** The free space that a project's build needs. Each file is written twice: by itself, and in the ZIP. */
+export const bytesToBuild = ({ photo, params }) =>
+    2 * (stlSize(meshCounts(exportSize(photo, params)).triangles) + photo.widthPx * photo.heightPx) + SPARE_BYTES;
 
 /** Writes a project's kit into `folder` and returns its files. On any throw, the caller removes the folder. */
 export async function buildKit(project, picture, { folder, builtAt, files, pdf, pace, signal, onStep }) {
@@ -45,7 +30,7 @@ export async function buildKit(project, picture, { folder, builtAt, files, pdf, 
     const size = exportSize(project.photo, params);
     const problem = heightProblem(size.heightMm);
     if (problem) throw new UserError(problem);
-    await checkSpace(files, size, picture);
+    if (((await files.freeSpace()) ?? Infinity) < bytesToBuild(project)) throw new NoSpaceError();
 
     const written = [];
     const save = async (kind, content) => {

@@ -20,6 +20,8 @@ function checkLimit(amount, unit) {
 
 export const checkFileSize = (bytes) => checkLimit(bytes, 'MB');
 
+export const checkPixelCount = ({ width, height }) => checkLimit(width * height, 'megapixels');
+
 function bmpSize(bytes) {
     if (bytes.length < 26 || asciiAt(bytes, 0, 2) !== 'BM') return undefined;
     const view = viewOf(bytes);
@@ -66,7 +68,7 @@ function whyUnknown(bytes) {
 export function checkHeader(bytes) {
     const image = imageDimensionsFromData(bytes) ?? bmpSize(bytes);
     if (!(image?.width > 0 && image.height > 0)) throw unsupported(whyUnknown(bytes));
-    checkLimit(image.width * image.height, 'megapixels');
+    checkPixelCount(image);
     // is-animated needs an ArrayBuffer of exactly the file: given a Uint8Array, it always answers no.
     const exact = bytes.length === bytes.buffer.byteLength ? bytes : new Uint8Array(bytes);
     if (isAnimated(exact.buffer) || (image.type === 'heic' && isHeifSequence(bytes))) {

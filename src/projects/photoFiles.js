@@ -2,7 +2,7 @@
 import { sampleGrid } from '../engine/sampling';
 import { toLuma } from '../photo/luma';
 import { readStoredRgba } from '../photo/readPng';
-import { UserError } from '../utilities/errors';
+import { logHidden, UserError } from '../utilities/errors';
 import { createPace, runPaced } from '../utilities/pacing';
 import { folderOf, workingPathIn } from './paths';
 
@@ -36,11 +36,11 @@ export const photoRecord = (folder, { picture, upright, sourceBytes }) => ({
 
 export function createPhotoFiles(files) {
     async function cached({ path, width, height }, make) {
-        const stored = await files.read(path).catch(() => null);
+        const stored = await files.read(path).catch(logHidden);
         if (stored?.length === width * height) return { data: stored, width, height };
         const data = await make();
         // The picture is in hand, so a cache that cannot be written is no failure.
-        await files.write(path, data).catch(() => {});
+        await files.write(path, data).catch(logHidden);
         return { data, width, height };
     }
 

@@ -1,5 +1,5 @@
-import { buildKit } from '../kit/buildKit';
-import { Cancelled, explain, UserError } from '../utilities/errors';
+import { buildKit, bytesToBuild } from '../kit/buildKit';
+import { Cancelled, explain, logHidden, needingSpace, UserError } from '../utilities/errors';
 import { createPace } from '../utilities/pacing';
 import { clip } from '../utilities/text';
 import { buildFolder, photoFolder, RECORD_PREFIX } from './paths';
@@ -38,7 +38,7 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
     async function showAndTidy(id) {
         const record = await readChecked(id);
         shown.show(id, record);
-        await stored.tidy(id, record).catch(() => {});
+        await stored.tidy(id, record).catch(logHidden);
     }
 
     async function commit(record) {
@@ -47,15 +47,19 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
     }
 
     /** One change to one project. Its own outcome is what counts: tidying cannot turn it into a failure. */
-    const change = (id, work) => locked(() => work().finally(() => showAndTidy(id).catch(() => {})));
+    const change = (id, work) => locked(() => work().finally(() => showAndTidy(id).catch(logHidden)));
 
-    const rebuildIndex = () => locked(stored.rebuildIndex).catch(() => {});
+    const rebuildIndex = () => locked(stored.rebuildIndex).catch(logHidden);
 
     async function load() {
         let unreadable = 0;
         await locked(async () => {
             // A project that cannot be read is left exactly as it is.
-            for (const id of await stored.allIds()) await showAndTidy(id).catch(() => unreadable++);
+            for (const id of await stored.allIds())
+                await showAndTidy(id).catch((error) => {
+                    logHidden(error);
+                    unreadable++;
+                });
         });
         await rebuildIndex();
         shown.setStatus({ unreadable });
@@ -115,13 +119,13 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
                 shown.markUnsaved(id, error);
                 throw error;
             }
-            await showAndTidy(id).catch(() => {});
+            await showAndTidy(id).catch(logHidden);
         });
 
     /** Takes any of `name`, `notes` and some `params`. They show at once, and stay, with the error, if saving fails. */
     async function edit(id, changes) {
         if (shown.edit(id, changes)) builds.get(id)?.abort();
-        await saveEdits(id).catch(() => {});
+        await saveEdits(id).catch(logHidden);
     }
 
     /** Records how a build ended, unless an edit, replacement or delete has taken its place. */
@@ -141,7 +145,8 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
         try {
             const builtAt = new Date().toISOString();
             const job = { folder, builtAt, files, pdf, pace: createPace(signal), signal, onStep };
-            const kit = await buildKit(project, await photos.picture(project.photo), job);
+            const picture = await photos.picture(project.photo);
+            const kit = await needingSpace(bytesToBuild(project), () => buildKit(project, picture, job));
             await endBuild(id, folder, {
                 state: 'ready',
                 folder,
@@ -151,7 +156,7 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
             });
         } catch (error) {
             // On a full disk, the record can be written only once the partial files are gone.
-            await files.remove(folder).catch(() => {});
+            await files.remove(folder).catch(logHidden);
             const cancelled = signal.aborted || error instanceof Cancelled;
             const failed = { state: 'failed', files: [], error: explain(error, 'Build failed').title };
             const ending = await endBuild(id, folder, cancelled ? NO_OUTPUT : failed).catch((thrown) => thrown);
@@ -173,7 +178,7 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
         }
     }
 
-    const refresh = (id) => locked(() => showAndTidy(id)).catch(() => {});
+    const refresh = (id) => locked(() => showAndTidy(id)).catch(logHidden);
 
     return {
         subscribe: shown.subscribe,

@@ -3,6 +3,7 @@
 // undoes any work that was cut short. Callers hold the projects lock.
 import { strFromU8, strToU8 } from 'fflate';
 
+import { logHidden } from '../utilities/errors';
 import {
     folderOf,
     INDEX_KEY,
@@ -48,7 +49,7 @@ export function createStoredProjects({ storage, files, photos }) {
         if (text === null && copy === null) return null;
         const restored = parseRecord(copy, id) ?? (await salvage(id));
         // If this fails, as on a full disk, the project still opens and is restored again next time.
-        if (restored) await write(restored).catch(() => {});
+        if (restored) await write(restored).catch(logHidden);
         return restored;
     }
 
@@ -66,7 +67,7 @@ export function createStoredProjects({ storage, files, photos }) {
         if (state === 'ready' ? await outputIsWhole(record) : state !== 'building' || isBuilding) return record;
         const cleared = { ...record, output: NO_OUTPUT };
         // If this fails, the same check clears the output again next time.
-        await write(cleared).catch(() => {});
+        await write(cleared).catch(logHidden);
         return cleared;
     }
 

@@ -6,11 +6,21 @@ export class UserError extends Error {
     }
 }
 
+/** A phone reports raw free space, so its writes start to fail somewhat above zero. Small work is safe above this. */
+export const LEAST_FREE_BYTES = 20_000_000;
+
 export class NoSpaceError extends UserError {
-    constructor(cause) {
-        super('Not enough space', 'Free some storage on this device, then try again.', { cause });
+    constructor(cause, neededBytes = LEAST_FREE_BYTES) {
+        const needed = `${Math.ceil(neededBytes / 1e6)} MB`;
+        super('Not enough space', `This needs about ${needed} of free storage. Make room, then try again.`, { cause });
     }
 }
+
+/** Runs `work`. If the disk fills, the error states what all of that work needs. */
+export const needingSpace = (neededBytes, work) =>
+    work().catch((error) => {
+        throw error instanceof NoSpaceError ? new NoSpaceError(error.cause, neededBytes) : error;
+    });
 
 export class PhotoAccessDenied extends UserError {
     constructor() {
@@ -20,6 +30,13 @@ export class PhotoAccessDenied extends UserError {
 
 export class Cancelled extends Error {}
 
-/** What to show for any error: a UserError speaks for itself, and others go under `title`. */
+/** For an error that is deliberately not shown to the user. A development build logs it. */
+export function logHidden(error) {
+    if (process.env.NODE_ENV === 'development') console.warn('Hidden from the user:', error);
+}
+
+/** What to show for any error. Only a UserError speaks for itself: the system's text has paths and jargon. */
 export const explain = (error, title) =>
-    error instanceof UserError ? { title: error.message, detail: error.detail } : { title, detail: error.message };
+    error instanceof UserError
+        ? { title: error.message, detail: error.detail }
+        : { title, detail: 'Try again. If it keeps happening, close the app and reopen it.' };

@@ -5,7 +5,7 @@ import { sweepCache } from '../../src/device/cache';
 import decoder from '../../src/device/decoder';
 import pickers from '../../src/device/pickers';
 import storage from '../../src/device/storage';
-import { preparePhoto } from '../../src/photo/workingCopy';
+import { preparePhoto } from '../../src/photo/preparePhoto';
 import { createPace } from '../../src/utilities/pacing';
 import { DECODER_PNGS, graysOf } from '../support/colour';
 import { gif, heif } from '../support/headers';

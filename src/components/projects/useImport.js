@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import decoder from '../../device/decoder';
-import { preparePhoto } from '../../photo/workingCopy';
+import { preparePhoto } from '../../photo/preparePhoto';
 import { createPace } from '../../utilities/pacing';
 import useAction from '../common/useAction';
 import { useStore } from './ProjectsProvider';
