@@ -46,14 +46,27 @@ try {
         permissionsIn(read('android/app/src/debug/AndroidManifest.xml'), { removed: false }).includes('INTERNET'),
     );
 
-    assert.deepEqual(read('ios/LithophaneMaker/Info.plist').match(/\w+UsageDescription/g), [
+    const handled = /android:configChanges="([^"]*)"/.exec(manifest)[1].split('|');
+    const settings = ['fontScale', 'fontWeightAdjustment', 'density', 'locale', 'layoutDirection', 'colorMode'];
+    assert.deepEqual(
+        ['orientation', 'screenSize', 'uiMode', ...settings].filter((change) => !handled.includes(change)),
+        [],
+    );
+
+    const plist = read('ios/LithophaneMaker/Info.plist');
+    const delegate = read('ios/LithophaneMaker/AppDelegate.swift');
+    assert.deepEqual(plist.match(/\w+UsageDescription/g).sort(), [
+        'NSPhotoLibraryAddUsageDescription',
         'NSPhotoLibraryUsageDescription',
     ]);
+    assert.match(plist, /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+    assert.match(delegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+    // The scene's own start needs the factory that this method makes, so the method still runs at every launch.
     assert.match(
-        read('ios/LithophaneMaker/AppDelegate.swift'),
-        /-> Bool \{\s+var noBackup[^}]*isExcludedFromBackup = true[^}]*setResourceValues/,
+        delegate,
+        /didFinishLaunchingWithOptions[^{]*\{\s+var noBackup[^}]*isExcludedFromBackup = true[^}]*setResourceValues[^}]*reactNativeFactory = factory/,
     );
-    console.log('The manifest, Info.plist and app delegate ask for nothing more than they should.');
+    console.log('The manifest, Info.plist and app delegate have the settings that a release needs, and no more.');
 } finally {
     fs.rmSync(copy, { recursive: true, force: true });
 }
