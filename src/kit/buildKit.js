@@ -54,7 +54,7 @@ export async function buildKit(project, picture, { folder, builtAt, files, pdf, 
     onStep('PDF');
     await save('pdf', await pdf.render(reportPages(project, stats, section), signal));
     onStep('ZIP');
-    await save('png', await grayPng(await runPaced(adjustPicture(picture, params), pace), pace));
+    await save('png', await runPaced(grayPng(await runPaced(adjustPicture(picture, params), pace)), pace));
     await save('json', strToU8(settingsJson(project, stats, builtAt)));
     await save('notes', strToU8(notesText(project, stats)));
     await save('zip', (write) => zipFiles(written, write, { files, pace }));

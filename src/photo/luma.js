@@ -1,55 +1,73 @@
 import { toSrgb } from './colourSpace';
 
-const PIXELS_PER_SLICE = 65_536;
+// Of encoded sRGB red, green and blue.
+const WEIGHTS = [0.2126, 0.7152, 0.0722];
 const LIGHT_LEVELS = 16_383;
+const ENTRIES_PER_SLICE = 16_384;
 
-/** Rewrites RGBA pixels in place as sRGB. Colours outside sRGB are clipped. */
-function convertPixels(rgba, [reds, greens, blues], [rr, rg, rb, gr, gg, gb, br, bg, bb], encoded) {
+// Each loop takes one row: `step` samples to a pixel, with green `next` after red and blue `next` after that.
+// Storing into `gray` truncates, so the added halves round.
+
+function weighRow(samples, step, next, gray, [forRed, forGreen, forBlue]) {
+    for (let i = 0, at = 0, end = gray.length, last = 2 * next; i < end; i++, at += step) {
+        gray[i] = forRed * samples[at] + forGreen * samples[at + next] + forBlue * samples[at + last] + 0.5;
+    }
+}
+
+/** Colours outside sRGB are clipped. */
+function convertRow(samples, step, next, gray, [reds, greens, blues], matrix, [redShare, greenShare, blueShare]) {
+    const [rr, rg, rb, gr, gg, gb, br, bg, bb] = matrix;
     const top = LIGHT_LEVELS;
-    for (let at = 0, end = rgba.length; at < end; at += 4) {
-        const r = reds[rgba[at]];
-        const g = greens[rgba[at + 1]];
-        const b = blues[rgba[at + 2]];
+    for (let i = 0, at = 0, end = gray.length, last = 2 * next; i < end; i++, at += step) {
+        const r = reds[samples[at]];
+        const g = greens[samples[at + next]];
+        const b = blues[samples[at + last]];
         const red = rr * r + rg * g + rb * b + 0.5;
         const green = gr * r + gg * g + gb * b + 0.5;
         const blue = br * r + bg * g + bb * b + 0.5;
-        rgba[at] = encoded[red < 0 ? 0 : red > top ? top : red | 0];
-        rgba[at + 1] = encoded[green < 0 ? 0 : green > top ? top : green | 0];
-        rgba[at + 2] = encoded[blue < 0 ? 0 : blue > top ? top : blue | 0];
+        gray[i] =
+            redShare[red < 0 ? 0 : red > top ? top : red | 0] +
+            greenShare[green < 0 ? 0 : green > top ? top : green | 0] +
+            blueShare[blue < 0 ? 0 : blue > top ? top : blue | 0] +
+            0.5;
     }
 }
 
-function createConverter({ curves, matrix }, white) {
-    const lights = curves.map((curve) =>
-        Float32Array.from({ length: white + 1 }, (_, level) => LIGHT_LEVELS * curve(level / white)),
-    );
-    const encoded = Uint16Array.from({ length: LIGHT_LEVELS + 1 }, (_, i) =>
-        Math.round(white * toSrgb(i / LIGHT_LEVELS)),
-    );
-    return (rgba) => convertPixels(rgba, lights, matrix, encoded);
+/** Over white, alpha scales the distance from white. */
+function flattenRow(samples, step, white, gray) {
+    for (let at = step - 1, end = samples.length; at < end; at += step) {
+        if (samples[at] === white) continue;
+        const i = (at + 1) / step - 1;
+        gray[i] = 255.5 - ((255 - gray[i]) * samples[at]) / white;
+    }
 }
 
-function flattenPixels(rgba, white, gray) {
-    const scale = 255 / white / white;
-    for (let i = 0, at = 0, end = rgba.length; at < end; i++, at += 4) {
-        const luma = 0.2126 * rgba[at] + 0.7152 * rgba[at + 1] + 0.0722 * rgba[at + 2];
-        // Over white, alpha scales the distance from white. The extra half rounds.
-        gray[i] = 255.5 - (white - luma) * rgba[at + 3] * scale;
+function* tableOf(last, valueAt) {
+    const table = new Float32Array(last + 1);
+    for (let i = 0; i <= last; i++) {
+        table[i] = valueAt(i / last);
+        if (i % ENTRIES_PER_SLICE === 0) yield;
     }
+    return table;
+}
+
+function* createConverter({ curves, matrix }, white) {
+    const lights = [];
+    for (const curve of curves) lights.push(yield* tableOf(white, (level) => LIGHT_LEVELS * curve(level)));
+    const encoded = yield* tableOf(LIGHT_LEVELS, toSrgb);
+    const shares = WEIGHTS.map((weight) => encoded.map((level) => 255 * weight * level));
+    return (samples, step, next, gray) => convertRow(samples, step, next, gray, lights, matrix, shares);
 }
 
 /**
- * Slices of work that give 8-bit encoded-sRGB luma over white. `data` is RGBA from 0 to `white`, in the colour space
- * `space` (null for sRGB), and is overwritten.
+ * Slices of work that give a function, which writes a row's 8-bit encoded-sRGB luma over white into `gray`. The row
+ * has 1 to 4 `channels` (gray or RGB, then any alpha) from 0 to `white`, in the colour space `space` (null for sRGB).
  */
-export function* toLuma({ data, width, height, white }, space) {
-    const convert = space && createConverter(space, white);
-    const gray = new Uint8Array(width * height);
-    for (let at = 0; at < gray.length; at += PIXELS_PER_SLICE) {
-        const rgba = data.subarray(4 * at, 4 * (at + PIXELS_PER_SLICE));
-        convert?.(rgba);
-        flattenPixels(rgba, white, gray.subarray(at));
-        yield;
-    }
-    return { data: gray, width, height };
+export function* createLumaWriter({ channels, white }, space) {
+    const weights = WEIGHTS.map((weight) => (255 * weight) / white);
+    const writeOpaque = space ? yield* createConverter(space, white) : weighRow;
+    return (samples, gray) => {
+        writeOpaque(samples, channels, channels > 2 ? 1 : 0, gray, weights);
+        if (channels % 2 === 0) flattenRow(samples, channels, white, gray);
+    };
 }

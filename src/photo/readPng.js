@@ -1,56 +1,83 @@
+import CRC32 from 'crc-32';
+import { Inflate } from 'pako';
 import { PNG } from 'pngjs/browser';
 
-import { nextTask, runPaced } from '../utilities/pacing';
-import { asBuffer } from './bytes';
+import { asBuffer, eachPngChunk, pngChunks, viewOf } from './bytes';
+import { colourSpaceOf } from './colourSpace';
+import { createLumaWriter } from './luma';
+import { createUnfilter } from './pngjsInternals';
 
-const SLICES = 60;
-const SAMPLES_PER_SLICE = 500_000;
-const RGBA = 6;
+// By a PNG's colour type: gray, RGB, gray with alpha, and RGBA.
+const CHANNELS = { 0: 1, 2: 3, 4: 2, 6: 4 };
+// A plain area inflates a thousandfold, so the input and the output are each sliced.
+const COMPRESSED_PER_SLICE = 2048;
+const INFLATED_PER_SLICE = 32_768;
+// Inflating from after the zlib header spares the checksum.
+const ZLIB_HEADER_BYTES = 2;
 
-function joinBytes(bytes, samples, from, to) {
-    for (let i = from, at = 2 * from; i < to; i++, at += 2) samples[i] = 256 * bytes[at] + bytes[at + 1];
-}
-
-function* sixteenBitSamples(bytes) {
-    const samples = new Uint16Array(bytes.length / 2);
-    for (let from = 0; from < samples.length; from += SAMPLES_PER_SLICE) {
-        joinBytes(bytes, samples, from, Math.min(samples.length, from + SAMPLES_PER_SLICE));
-        yield;
-    }
+/** 16-bit samples stay whole: rounding them before a colour conversion would cost the dark tones. */
+function joinBytes(bytes, samples) {
+    for (let i = 0, at = 0, end = samples.length; i < end; i++, at += 2) samples[i] = 256 * bytes[at] + bytes[at + 1];
     return samples;
 }
 
-/**
- * A decoder's PNG as RGBA from 0 to `white`, fed to pngjs in slices so that progress moves. 16-bit samples stay whole:
- * rounding them before a colour conversion would cost the dark tones.
- */
-export async function readRgba(bytes, pace, onProgress) {
-    const png = new PNG({ skipRescale: true });
-    let white;
-    const outcome = new Promise((resolve) => {
-        png.on('parsed', (data) => resolve({ data }));
-        png.on('error', (error) => resolve({ error }));
-        png.on('metadata', ({ depth, palette, colorType, interlace }) => {
-            white = palette ? 255 : 2 ** depth - 1;
-            // pngjs's last pass turns its unfiltered rows into RGBA, and on Hermes freezes the screen for a second, or
-            // for eight at 16 bits. Phones save RGBA already, so those rows are taken from its private hook instead.
-            if (colorType === RGBA && !interlace) png._parser._complete = (rows) => resolve({ rows });
-        });
-    });
-    const step = Math.max(32_768, Math.ceil(bytes.length / SLICES));
-    for (let at = 0; at < bytes.length; at += step) {
-        png.write(asBuffer(bytes.subarray(at, at + step)));
-        // pngjs does its work on a timer, so each slice needs a turn of its own.
-        await nextTask();
-        await pace();
-        onProgress(Math.min(1, (at + step) / bytes.length));
+function* feedRows(png, onRow) {
+    const unfilter = createUnfilter(png, onRow);
+    // On Hermes, pako inflates in a little over half the time that fflate takes.
+    const zlib = new Inflate({ chunkSize: INFLATED_PER_SLICE, raw: true });
+    const inflated = [];
+    zlib.onData = (bytes) => inflated.push(bytes);
+    let toSkip = ZLIB_HEADER_BYTES;
+    for (const { type, data } of eachPngChunk(png)) {
+        if (type !== 'IDAT') continue;
+        for (let at = toSkip; at < data.length; at += COMPRESSED_PER_SLICE) {
+            zlib.push(data.subarray(at, at + COMPRESSED_PER_SLICE));
+            for (const bytes of inflated.splice(0)) yield unfilter(bytes);
+        }
+        toSkip = Math.max(0, toSkip - data.length);
     }
-    png.end();
-    const { data, rows, error } = await outcome;
-    if (error) throw error;
-    const samples = data ?? (white === 255 ? rows : await runPaced(sixteenBitSamples(rows), pace));
-    return { data: samples, width: png.width, height: png.height, white };
 }
 
-/** A stored working copy as RGBA. This blocks, but unlike the stream it throws on any damage. */
-export const readStoredRgba = (bytes) => ({ ...PNG.sync.read(asBuffer(bytes)), white: 255 });
+/** The `channels` and `white` of a PNG's rows, and `feed`: slices of work that pass each row to its argument. */
+function rowsOf(png, chunks) {
+    const header = chunks.get('IHDR');
+    const [depth, colourType, , , isInterlaced] = header.subarray(8);
+    const channels = CHANNELS[colourType];
+    if (channels && depth >= 8 && !isInterlaced && !chunks.has('tRNS')) {
+        const wide = depth === 16 && new Uint16Array(channels * viewOf(header).getUint32(0));
+        const feed = (onRow) => feedRows(png, wide ? (row) => onRow(joinBytes(row, wide)) : onRow);
+        return { channels, white: 2 ** depth - 1, feed };
+    }
+    // A redrawn picture has no palette, interlacing or colour key. If one comes all the same, it is read in one go.
+    const { data, width } = PNG.sync.read(asBuffer(png));
+    function* feed(onRow) {
+        for (let at = 0; at < data.length; at += 4 * width) yield onRow(data.subarray(at, at + 4 * width));
+    }
+    return { channels: 4, white: 255, feed };
+}
+
+/** Slices of work that give a PNG's picture as 8-bit sRGB luma over white. `onProgress` hears the share done. */
+export function* readGray(png, onProgress) {
+    const chunks = pngChunks(png);
+    const header = viewOf(chunks.get('IHDR'));
+    const [width, height] = [header.getUint32(0), header.getUint32(4)];
+    const rows = rowsOf(png, chunks);
+    const writeLuma = yield* createLumaWriter(rows, colourSpaceOf(chunks));
+    const data = new Uint8Array(width * height);
+    let done = 0;
+    yield* rows.feed((samples) => {
+        writeLuma(samples, data.subarray(done * width, ++done * width));
+        onProgress?.(done / height);
+    });
+    if (done < height) throw new Error('The PNG ends before its last row');
+    return { data, width, height };
+}
+
+/** As readGray, for a PNG that has lain in storage: this throws on any damage. */
+export function* readStoredGray(png) {
+    for (const { type, data, checksum } of eachPngChunk(png)) {
+        if (CRC32.buf(data, CRC32.str(type)) !== checksum) throw new Error(`The PNG's ${type} chunk is damaged`);
+        yield;
+    }
+    return yield* readGray(png);
+}

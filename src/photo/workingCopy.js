@@ -1,19 +1,23 @@
-import { Cancelled } from '../utilities/errors';
+import { Cancelled, UserError } from '../utilities/errors';
 import { runPaced } from '../utilities/pacing';
-import { pngChunks } from './bytes';
-import { colourSpaceOf } from './colourSpace';
-import { toLuma } from './luma';
-import { readRgba } from './readPng';
+import { readGray } from './readPng';
 import { undecodable } from './refusals';
 import { grayPng } from './writePng';
 
+// Of the time that both take, reading takes about this share. Progress is reported in this many steps.
+const READING_SHARE = 0.85;
+const PROGRESS_STEPS = 40;
+
 /** The gray `picture` and its `png`, from the PNG that the system decoder made. */
 export async function workingCopyFrom(decoded, pace, onProgress) {
-    const space = colourSpaceOf(pngChunks(decoded));
-    const rgba = await readRgba(decoded, pace, (done) => onProgress(0.8 * done)).catch((error) => {
-        throw error instanceof Cancelled ? error : undecodable(error);
+    let reported = 0;
+    function onRead(share) {
+        const step = Math.floor(PROGRESS_STEPS * share);
+        if (step > reported) onProgress(READING_SHARE * share);
+        reported = step;
+    }
+    const picture = await runPaced(readGray(decoded, onRead), pace).catch((error) => {
+        throw error instanceof Cancelled || error instanceof UserError ? error : undecodable(error);
     });
-    const picture = await runPaced(toLuma(rgba, space), pace);
-    onProgress(0.9);
-    return { picture, png: await grayPng(picture, pace) };
+    return { picture, png: await runPaced(grayPng(picture), pace) };
 }

@@ -1,37 +1,28 @@
 import { Buffer } from 'buffer';
 import { Zlib } from 'fflate';
-import { PNG } from 'pngjs/browser';
 
-import { createPace } from '../utilities/pacing';
+import { runNow } from '../utilities/pacing';
 import { asBuffer } from './bytes';
+import { grayPacker } from './pngjsInternals';
 
-// 8-bit gray with no metadata, filter or compression: on Hermes, pngjs's defaults take several seconds for one photo.
-const PLAIN_GRAY = { colorType: 0, inputColorType: 0, inputHasAlpha: false, filterType: 0 };
-const BYTES_PER_SLICE = 131_072;
+const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
+const PIXELS_PER_SLICE = 65_536;
 
-/** A gray picture as PNG bytes, at the given pace. */
-export async function grayPng(picture, pace) {
-    // pngjs's own zlib is slow even when it only stores, and cannot pause. It accepts another as a stream, so this one
-    // takes its rows and passes them through fflate in slices.
-    const listeners = {};
-    const deflate = { on: (event, listener) => (listeners[event] = listener) };
-    const packed = new Promise((resolve) => (deflate.end = resolve));
-    const png = Object.assign(new PNG({ ...PLAIN_GRAY, deflateFactory: () => deflate }), picture);
-    const chunks = [];
-    png.on('data', (chunk) => chunks.push(chunk)).pack();
-
-    const rows = await packed;
-    const zlib = new Zlib({ level: 0 }, (stored) => listeners.data(asBuffer(stored)));
-    for (let at = 0; at < rows.length; at += BYTES_PER_SLICE) {
-        await pace();
-        zlib.push(rows.subarray(at, at + BYTES_PER_SLICE), at + BYTES_PER_SLICE >= rows.length);
+/** Slices of work that give a gray picture as PNG bytes. On Hermes, compressing them would take several seconds. */
+export function* grayPng({ data, width, height }) {
+    const packer = grayPacker();
+    const chunks = [SIGNATURE, packer.packIHDR(width, height)];
+    const zlib = new Zlib({ level: 0 }, (stored) => chunks.push(packer.packIDAT(asBuffer(stored))));
+    const step = width * Math.ceil(PIXELS_PER_SLICE / width);
+    for (let at = 0; at < data.length; at += step) {
+        const rows = data.subarray(at, at + step);
+        zlib.push(packer.filterData(rows, width, rows.length / width), at + step >= data.length);
+        yield;
     }
-    listeners.end();
-    const bytes = Buffer.concat(chunks);
+    const bytes = Buffer.concat([...chunks, packer.packIEND()]);
+    // iOS cannot write a Buffer.
     return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
-export async function grayPngUri(picture) {
-    const png = await grayPng(picture, createPace());
-    return `data:image/png;base64,${asBuffer(png).toString('base64')}`;
-}
+/** A small picture as a data URI. */
+export const grayPngUri = (picture) => `data:image/png;base64,${asBuffer(runNow(grayPng(picture))).toString('base64')}`;

@@ -1,7 +1,6 @@
 // A photo's folder: the working copy, and two caches of raw gray pixels that are rebuilt from it when missing.
 import { sampleGrid } from '../engine/sampling';
-import { toLuma } from '../photo/luma';
-import { readStoredRgba } from '../photo/readPng';
+import { readStoredGray } from '../photo/readPng';
 import { logHidden, UserError } from '../utilities/errors';
 import { createPace, runPaced } from '../utilities/pacing';
 import { folderOf, workingPathIn } from './paths';
@@ -46,7 +45,7 @@ export function createPhotoFiles(files) {
 
     async function decode(workingPath) {
         try {
-            return await runPaced(toLuma(readStoredRgba(await files.read(workingPath)), null), createPace());
+            return await runPaced(readStoredGray(await files.read(workingPath)), createPace());
         } catch (cause) {
             throw new UserError('The photo could not be read', 'Try again, or replace the photo.', { cause });
         }

@@ -10,20 +10,23 @@ export const nextTask = () => new Promise((resolve) => setTimeout(resolve, 0));
  */
 export function createPace(signal) {
     let since = Date.now();
-    return async () => {
-        if (Date.now() - since >= SLICE_MS) {
+    const isDue = () => Date.now() - since >= SLICE_MS;
+    async function pace() {
+        if (isDue()) {
             await nextTask();
             since = Date.now();
         }
         if (signal?.aborted) throw new Cancelled();
-    };
+    }
+    return Object.assign(pace, { isDue });
 }
 
 /** Runs a generator of slices to its result, at the given pace. */
 export async function runPaced(slices, pace) {
     for (;;) {
         const { done, value } = slices.next();
-        await pace();
+        // An await costs React Native as much as a small slice does.
+        if (done || pace.isDue()) await pace();
         if (done) return value;
     }
 }

@@ -1,4 +1,4 @@
-import { useEffect, useId, useState } from 'react';
+import { useId, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, Defs, Image, Path, Rect, Text } from 'react-native-svg';
 
@@ -24,11 +24,7 @@ function frameIn(box, { widthMm, heightMm }) {
 /** The picture as the thickness gives it. `marks` is the size written on its edges, or null for dashes. */
 export default function ToneView({ box, preview, marks = preview.size }) {
     const { relief, params, size } = preview;
-    // The last picture stays up until the next is encoded, so a slider does not flicker.
-    const [uri, setUri] = useState();
-    useEffect(() => {
-        grayPngUri(reliefPicture(relief, params)).then(setUri);
-    }, [relief, params]);
+    const uri = useMemo(() => grayPngUri(reliefPicture(relief, params)), [relief, params]);
 
     const clipId = useId();
     const frame = frameIn(box, size);
