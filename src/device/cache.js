@@ -1,9 +1,10 @@
+import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { logHidden } from '../utilities/errors';
 import { comparableUri } from './uris';
 
-export const OWN_CACHE = 'Import';
+const OWN_CACHE = 'Import';
 const CACHE_FOLDERS = [OWN_CACHE, 'ImagePicker', 'DocumentPicker', 'ImageManipulator', 'Print'];
 
 function tryDelete(entry) {
@@ -13,6 +14,13 @@ function tryDelete(entry) {
         // The sweep at the next launch tries again.
         logHidden(error);
     }
+}
+
+/** A name for a temporary copy of the app's own. The file is not yet there. */
+export function newCacheFile() {
+    const folder = new Directory(Paths.cache, OWN_CACHE);
+    folder.create({ idempotent: true });
+    return new File(folder, randomUUID());
 }
 
 /** Whether a URI is a copy made for this app. Anything else may be the user's original. */

@@ -6,6 +6,9 @@ import { asNoSpace, freeSpace } from './space';
 const fileAt = (path) => new File(Paths.document, path);
 const folderAt = (path) => new Directory(Paths.document, path);
 
+// iOS knows an array by its constructor's name, so it refuses a Buffer.
+const plain = (bytes) => new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+
 function writing(call) {
     try {
         return call();
@@ -14,30 +17,31 @@ function writing(call) {
     }
 }
 
+/**
+ * `content` is bytes, or a function that passes chunks to its argument and may reuse their memory. Resolves to
+ * the size. This goes through a handle because Android's File.write truncates silently on a full disk.
+ */
+export async function writeFile(file, content) {
+    const handle = writing(() => {
+        file.create({ intermediates: true, overwrite: true });
+        return file.open(FileMode.WriteOnly);
+    });
+    let size = 0;
+    const write = (chunk) => {
+        writing(() => handle.writeBytes(plain(chunk)));
+        size += chunk.length;
+    };
+    try {
+        await (typeof content === 'function' ? content(write) : write(content));
+    } finally {
+        writing(() => handle.close());
+    }
+    if (file.size !== size) throw new NoSpaceError();
+    return size;
+}
+
 const files = {
-    /**
-     * `content` is bytes, or a function that passes chunks to its argument and may reuse their memory. Resolves to
-     * the size. This goes through a handle because Android's File.write truncates silently on a full disk.
-     */
-    async write(path, content) {
-        const file = fileAt(path);
-        const handle = writing(() => {
-            file.create({ intermediates: true, overwrite: true });
-            return file.open(FileMode.WriteOnly);
-        });
-        let size = 0;
-        const write = (chunk) => {
-            writing(() => handle.writeBytes(chunk));
-            size += chunk.length;
-        };
-        try {
-            await (typeof content === 'function' ? content(write) : write(content));
-        } finally {
-            writing(() => handle.close());
-        }
-        if (file.size !== size) throw new NoSpaceError();
-        return size;
-    },
+    write: (path, content) => writeFile(fileAt(path), content),
 
     async read(path, range) {
         if (!range) return fileAt(path).bytes();

@@ -17,7 +17,7 @@ async function print(html) {
         const bytes = Buffer.from(base64, 'base64');
         const whole = bytes.toString('latin1', 0, 4) === '%PDF' && bytes.slice(-1024).includes('%%EOF');
         if (!whole) throw new Error('The system made an incomplete PDF.');
-        return new Uint8Array(bytes);
+        return bytes;
     } finally {
         deleteCacheCopy(uri);
     }

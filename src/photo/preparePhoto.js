@@ -1,4 +1,6 @@
+import { runPaced } from '../utilities/pacing';
 import { checkFileSize, checkHeader } from './header';
+import { uprightSize } from './orientation';
 import { workingCopyFrom } from './workingCopy';
 
 /**
@@ -11,13 +13,11 @@ export async function preparePhoto(source, { decoder, pace, onProgress }) {
         checkFileSize(source.statedBytes ?? 0);
         const file = await source.open();
         checkFileSize(file.size);
-        checkHeader(await file.read());
+        const { mended, orientation, isOpaquePhoto } = await runPaced(checkHeader(await file.read()), pace);
         onProgress(0.1);
-        await pace();
-        const { png, upright } = await decoder.decode(file);
-        const copy = await workingCopyFrom(png, pace, (done) => onProgress(0.2 + 0.8 * done));
-        await pace();
-        return { ...copy, upright, sourceBytes: file.size };
+        const { png, size } = await decoder.decode(file, { mended, isOpaquePhoto, pace });
+        const copy = await workingCopyFrom(png, pace, (done) => onProgress(0.2 + 0.8 * done), orientation);
+        return { ...copy, upright: uprightSize(size, orientation), sourceBytes: file.size };
     } finally {
         source.discard();
     }

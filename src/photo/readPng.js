@@ -2,7 +2,8 @@ import CRC32 from 'crc-32';
 import { Inflate } from 'pako';
 import { PNG } from 'pngjs/browser';
 
-import { asBuffer, eachPngChunk, pngChunks, viewOf } from './bytes';
+import { asBuffer, viewOf } from './bytes';
+import { eachPngChunk, pngChunks } from './chunks';
 import { colourSpaceOf } from './colourSpace';
 import { createLumaWriter } from './luma';
 import { createUnfilter } from './pngjsInternals';

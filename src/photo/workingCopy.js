@@ -1,5 +1,5 @@
-import { Cancelled, UserError } from '../utilities/errors';
 import { runPaced } from '../utilities/pacing';
+import { turnUpright } from './orientation';
 import { readGray } from './readPng';
 import { undecodable } from './refusals';
 import { grayPng } from './writePng';
@@ -8,16 +8,17 @@ import { grayPng } from './writePng';
 const READING_SHARE = 0.85;
 const PROGRESS_STEPS = 40;
 
-/** The gray `picture` and its `png`, from the PNG that the system decoder made. */
-export async function workingCopyFrom(decoded, pace, onProgress) {
+/** The gray `picture` and its `png`, from the PNG that the system decoder made, turned by any `orientation`. */
+export async function workingCopyFrom(decoded, pace, onProgress, orientation) {
     let reported = 0;
     function onRead(share) {
         const step = Math.floor(PROGRESS_STEPS * share);
         if (step > reported) onProgress(READING_SHARE * share);
         reported = step;
     }
-    const picture = await runPaced(readGray(decoded, onRead), pace).catch((error) => {
-        throw error instanceof Cancelled || error instanceof UserError ? error : undecodable(error);
+    const read = await runPaced(readGray(decoded, onRead), pace).catch((error) => {
+        throw undecodable(error);
     });
+    const picture = await runPaced(turnUpright(read, orientation), pace);
     return { picture, png: await runPaced(grayPng(picture), pace) };
 }

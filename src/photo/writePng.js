@@ -19,10 +19,8 @@ export function* grayPng({ data, width, height }) {
         zlib.push(packer.filterData(rows, width, rows.length / width), at + step >= data.length);
         yield;
     }
-    const bytes = Buffer.concat([...chunks, packer.packIEND()]);
-    // iOS cannot write a Buffer.
-    return new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.length);
+    return Buffer.concat([...chunks, packer.packIEND()]);
 }
 
 /** A small picture as a data URI. */
-export const grayPngUri = (picture) => `data:image/png;base64,${asBuffer(runNow(grayPng(picture))).toString('base64')}`;
+export const grayPngUri = (picture) => `data:image/png;base64,${runNow(grayPng(picture)).toString('base64')}`;

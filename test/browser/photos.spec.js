@@ -1,6 +1,8 @@
 import { DECODER_PNGS, graysOf } from '../support/colour';
-import { gif } from '../support/headers';
-import { card, draw, jpegOf, pngOf, PRIVATE_TEXT, storedAs, withExif } from '../support/pictures';
+import { gif, webp } from '../support/headers';
+import { card, draw, exifOf, jpegOf, pngOf, PRIVATE_TEXT, storedAs, withExif } from '../support/pictures';
+import { withChunk } from '../support/pngChunk.mjs';
+import { randomFrom } from '../support/random.mjs';
 import { frontOf, readStl } from '../support/stl';
 import { expect, fileOf, test } from './app';
 
@@ -12,19 +14,62 @@ async function frontFrom(app, file) {
     return { kit, stl, front: frontOf(stl, 100) };
 }
 
-for (let orientation = 1; orientation <= 8; orientation++) {
-    test(`EXIF orientation ${orientation} comes out upright and unmirrored, with no metadata`, async ({ app }) => {
-        const jpeg = withExif(jpegOf(storedAs(card(240, 360), orientation)), { orientation });
-        const { kit, stl, front } = await frontFrom(app, fileOf(jpeg, 'Photo.jpg'));
-        expect(stl.size[1]).toBe(150);
-        expect([front.at(0.1, 0.1), front.at(0.9, 0.1), front.at(0.1, 0.9)].map((t) => t.toFixed(1))).toEqual([
-            '3.0',
-            '0.8',
-            '0.8',
-        ]);
-        expect([jpeg.includes(PRIVATE_TEXT), kit.bytes.includes(PRIVATE_TEXT)]).toEqual([true, false]);
-    });
+/** A real WebP's image chunk, from the browser's encoder. */
+async function webpPicture(page, picture) {
+    const encoded = await page.evaluate(
+        async (png) => {
+            const bitmap = await createImageBitmap(new Blob([Uint8Array.from(png)]));
+            const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
+            canvas.getContext('2d').drawImage(bitmap, 0, 0);
+            return [...new Uint8Array(await (await canvas.convertToBlob({ type: 'image/webp' })).arrayBuffer())];
+        },
+        [...pngOf(picture)],
+    );
+    const file = Buffer.from(encoded);
+    return file.subarray(file.indexOf('VP8 '));
 }
+
+const WITH_ORIENTATION = {
+    JPEG: (stored, orientation) => withExif(jpegOf(stored), { orientation }),
+    PNG: (stored, orientation) => withChunk(pngOf(stored), 'eXIf', exifOf({ orientation })),
+    WebP: async (stored, orientation, page) =>
+        webp(stored.width, stored.height, { exif: exifOf({ orientation }), picture: await webpPicture(page, stored) }),
+};
+
+for (const [format, encode] of Object.entries(WITH_ORIENTATION)) {
+    for (const orientation of format === 'PNG' ? [6] : [1, 2, 3, 4, 5, 6, 7, 8]) {
+        test(`a ${format} with EXIF orientation ${orientation} comes out upright and unmirrored, with no metadata`, async ({
+            app,
+        }) => {
+            const file = await encode(storedAs(card(240, 360), orientation), orientation, app.page);
+            const { kit, stl, front } = await frontFrom(app, fileOf(file));
+            const corners = [front.at(0.1, 0.1), front.at(0.9, 0.1), front.at(0.1, 0.9)];
+            expect([stl.size[1], ...corners.map((t) => t.toFixed(1))]).toEqual([150, '3.0', '0.8', '0.8']);
+            expect([file.includes(PRIVATE_TEXT), kit.bytes.includes(PRIVATE_TEXT)]).toEqual([true, false]);
+        });
+    }
+}
+
+test('a WebP of one frame, and a JPEG with no end marker, come in whole', async ({ app, page }) => {
+    const picture = draw(400, 300, (_, y) => (y < 280 ? 255 : 0));
+    const unmarked = jpegOf(picture).subarray(0, -2);
+    for (const file of [
+        webp(400, 300, { frames: 1, picture: await webpPicture(page, picture) }),
+        unmarked,
+        Buffer.concat([unmarked, Buffer.from('\0\0trailer\xff\xe1SEFT', 'latin1')]),
+    ]) {
+        const { stl, front } = await frontFrom(app, fileOf(file));
+        expect([stl.size[1], front.at(0.5, 0.5).toFixed(1), front.at(1, 1).toFixed(1)]).toEqual([75, '0.8', '3.0']);
+        await app.tap('Back', 'Back');
+    }
+});
+
+test('a large photo keeps its mean gray', async ({ app }) => {
+    const random = randomFrom(9);
+    const { kit } = await frontFrom(app, fileOf(pngOf(draw(8000, 2000, () => 88 + 81 * random()))));
+    const grays = graysOf(kit.file('.png'));
+    expect(Math.abs(grays.reduce((sum, gray) => sum + gray) / grays.length - 128)).toBeLessThan(0.1);
+});
 
 test('EXIF density does not change the ratio, even where a browser would honour it', async ({ app }) => {
     const jpeg = withExif(jpegOf(card(400, 300)), { dpi: [144, 72], statedSize: [200, 300] });

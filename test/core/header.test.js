@@ -1,11 +1,22 @@
+import fs from 'node:fs';
+
 import * as fc from 'fast-check';
 
-import { checkFileSize, checkHeader } from '../../src/photo/header';
+import { checkFileSize, checkHeader as headerSlices } from '../../src/photo/header';
 import { UserError } from '../../src/utilities/errors';
-import { bmp, gif, heif, webp } from '../support/headers';
-import { bytesOf, card, jpegOf, pngOf, u32, withExif, withSegment } from '../support/pictures';
+import { runNow } from '../../src/utilities/pacing';
+import { bmp, box, gif, heif, webp } from '../support/headers';
+import { bytesOf, card, draw, exifOf, jpegOf, pngOf, u32, withExif, withSegment } from '../support/pictures';
 import { withChunk } from '../support/pngChunk.mjs';
+import { randomFrom } from '../support/random.mjs';
 
+const checkHeader = (bytes) => runNow(headerSlices(bytes));
+const random = randomFrom(2);
+const noisy = jpegOf(draw(90, 70, () => 256 * random()));
+// Random colours, written by libjpeg's cjpeg with -progressive -restart 2.
+const progressive = fs.readFileSync(`${__dirname}/../support/progressive.jpg`);
+const TRAILER = bytesOf('\0\0\x01\nImage_UTC_Data', [0xff, 0xe1, 0xff, 0xda], 'SEFT');
+const track = box('moov', box('trak'));
 const jpeg = jpegOf(card(40, 30));
 const png = pngOf(card(40, 30));
 const pngClaiming = (width, height) => bytesOf(png.subarray(0, 16), u32(width), u32(height), png.subarray(24));
@@ -13,6 +24,7 @@ const chunk = (type) => bytesOf(u32(0), type, u32(0));
 const apng = bytesOf(
     withChunk(png, 'acTL', Array(8).fill(0)).subarray(0, -12),
     chunk('fcTL'),
+    chunk('tEXt'),
     chunk('fdAT'),
     chunk('IEND'),
 );
@@ -24,12 +36,20 @@ const STILLS = [
     ['JPEG with a thumbnail', withThumbnail, 40, 30],
     ['JPEG with a gain map', bytesOf(jpeg, jpegOf(card(8, 8))), 40, 30],
     ['JPEG with a motion clip', bytesOf(jpeg, u32(16), 'ftypmp42', [0xff, 0xda, 0xd9, 1]), 40, 30],
+    ['JPEG with no end marker', jpeg.subarray(0, -2), 40, 30],
+    ['progressive JPEG with no end marker', progressive.subarray(0, -2), 72, 56],
     ['PNG', png, 40, 30],
+    ['PNG with EXIF', withChunk(png, 'eXIf', exifOf({ orientation: 3 })), 40, 30],
     ['PNG of exactly 40 megapixels', pngClaiming(8000, 5000), 8000, 5000],
     ['GIF', gif(1), 1, 1],
+    ['GIF whose frame is larger than its screen', gif(1, 30, 20), 30, 20],
     ['WebP', webp(400, 300), 400, 300],
+    ['WebP with EXIF', webp(400, 300, { exif: exifOf({ orientation: 3 }) }), 400, 300],
+    ['WebP of one frame', webp(400, 300, { frames: 1 }), 400, 300],
     ['BMP stored top down', bmp(200, -150), 200, 150],
     ['tiled HEIC', heif(['heic', 'mif1'], 400, 300), 400, 300],
+    ['HEIC that lists a sequence brand but has no track', heif(['heic', 'hevc'], 400, 300), 400, 300],
+    ['HEIC with a motion clip', bytesOf(heif(['heic', 'hevc'], 400, 300), box('ftyp', 'mp42'), track), 400, 300],
     ['AVIF', heif(['avif', 'mif1'], 400, 300), 400, 300],
 ];
 
@@ -42,7 +62,8 @@ test.each(STILLS)('%s is a still', (_, bytes, width, height) => {
 test.each([
     ['a PNG one row over', pngClaiming(8000, 5001), '40.1 megapixels; the limit is 40'],
     ['a 48 MP HEIC', heif(['heic'], 8064, 6048), '48.8 megapixels; the limit is 40'],
-    ['a BMP', bmp(10000, 5000), '50 megapixels'],
+    ['a BMP', bmp(10000, 5000), '50 megapixels; the limit is 40. Save or export a smaller copy.'],
+    ['a GIF with a small screen', gif(1, 12000, 12000), '144 megapixels'],
 ])('%s is too large', (_, bytes, detail) => {
     expect(() => checkHeader(bytes)).toThrow(refusal('Image too large', detail));
 });
@@ -55,11 +76,14 @@ test('40 MB is the largest file', () => {
 test.each([
     ['an animated GIF', gif(2), 'animated'],
     ['an animated PNG', apng, 'animated'],
-    ['an animated WebP', webp(4, 3, { animated: true }), 'animated'],
-    ['an AVIF sequence', heif(['avis', 'avif'], 4, 3), 'animated'],
-    ['a HEIF sequence', heif(['heic', 'msf1'], 4, 3), 'animated'],
+    ['an animated WebP', webp(4, 3, { frames: 2 }), 'animated'],
+    ['an AVIF sequence', bytesOf(heif(['avis', 'avif'], 4, 3), track), 'animated'],
+    ['a HEIF sequence', bytesOf(heif(['heic', 'msf1'], 4, 3), track), 'animated'],
+    ['a HEIF sequence with no still', bytesOf(box('ftyp', 'msf1', u32(0), 'hevc'), track), 'animated'],
     ['an empty file', bytesOf(), 'empty'],
     ['a TIFF or RAW file', bytesOf('II*\0', u32(8)), 'TIFF and RAW'],
+    ['a big-endian TIFF', bytesOf('MM\0*', u32(8)), 'TIFF and RAW'],
+    ['text that starts like a TIFF', bytesOf('MMS from the holiday'), 'is not a JPEG'],
     ['an SVG', bytesOf('<svg xmlns="http://www.w3.org/2000/svg"/>'), 'is not a JPEG'],
     ['text that starts like a BMP', bytesOf('BMX bikes are for sale at the shop'), 'is not a JPEG'],
     ['a picture with no pixels', pngClaiming(0, 30), 'damaged'],
@@ -70,8 +94,51 @@ test.each([
     expect(() => checkHeader(bytes)).toThrow(refusal('Unsupported image', detail));
 });
 
+describe.each([
+    ['baseline', noisy],
+    ['progressive', progressive],
+])('a %s JPEG with no end marker', (_, whole) => {
+    const unmarked = whole.subarray(0, -2);
+
+    test.each([
+        ['nothing', []],
+        ['zeros', Buffer.alloc(3000)],
+        ['fill bytes', Buffer.alloc(3000, 0xff)],
+        ['a trailer', TRAILER],
+    ])('and %s after it gets the marker back', (__, tail) => {
+        const mended = Buffer.from(checkHeader(bytesOf(unmarked, tail)).mended);
+        expect([mended.indexOf(unmarked), [...mended.subarray(-2)]]).toEqual([0, [0xff, 0xd9]]);
+        expect(mended.length - whole.length).toBeLessThanOrEqual(2);
+        expect(checkHeader(whole).mended).toBeUndefined();
+    });
+
+    test('is refused wherever a download stopped, also if zeros fill the rest', () => {
+        for (let length = 700; length < unmarked.length - 20; length += 13) {
+            for (const padding of [0, whole.length - length]) {
+                const cut = bytesOf(unmarked.subarray(0, length), Buffer.alloc(padding));
+                expect(() => checkHeader(cut)).toThrow(refusal('Unsupported image', 'cut short'));
+            }
+        }
+    });
+});
+
+test.each([
+    ['a JPEG', jpeg, true],
+    ['a HEIC with a depth map', heif(['heic'], 4, 3), true],
+    ['a HEIC with alpha', heif(['heic'], 4, 3, 'urn:mpeg:hevc:2015:auxid:1'), false],
+    ['an AVIF with alpha', heif(['avif'], 4, 3, 'urn:mpeg:mpegB:cicp:systems:auxiliary:alpha'), false],
+    ['a PNG', png, false],
+])('whether %s is an opaque photo', (_, bytes, isOpaquePhoto) => {
+    expect(checkHeader(bytes)).toMatchObject({ isOpaquePhoto });
+});
+
 test('a truncated or mutated file is either accepted or refused with a message', () => {
-    const file = fc.constantFrom(...STILLS.map(([, bytes]) => bytes), apng, gif(2));
+    const file = fc.constantFrom(
+        ...STILLS.map(([, bytes]) => bytes),
+        apng,
+        gif(2),
+        bytesOf(heif(['msf1'], 4, 3), track),
+    );
     const edits = fc.array(
         fc.tuple(fc.oneof(fc.nat(60), fc.nat()), fc.oneof(fc.constantFrom(0, 1, 255), fc.nat(255))),
         { maxLength: 6 },

@@ -6,7 +6,7 @@ import { unzipSync } from 'fflate';
 
 import { kitFileName } from '../../src/kit/fileNames';
 import { GUIDANCE } from '../../src/kit/guidance';
-import { pngChunks } from '../../src/photo/bytes';
+import { pngChunks } from '../../src/photo/chunks';
 import { graysOf } from '../support/colour';
 import { localFiles, scratchFolder } from '../support/localFolder';
 import { card, draw } from '../support/pictures';

@@ -4,7 +4,7 @@ import { inflateSync } from 'node:zlib';
 import * as fc from 'fast-check';
 import { PNG } from 'pngjs';
 
-import { eachPngChunk, pngChunks } from '../../src/photo/bytes';
+import { eachPngChunk, pngChunks } from '../../src/photo/chunks';
 import { createUnfilter } from '../../src/photo/pngjsInternals';
 import { readGray, readStoredGray } from '../../src/photo/readPng';
 import { grayPng } from '../../src/photo/writePng';

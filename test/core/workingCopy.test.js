@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { PNG } from 'pngjs';
 
-import { pngChunks } from '../../src/photo/bytes';
+import { pngChunks } from '../../src/photo/chunks';
 import { colourSpaceOf } from '../../src/photo/colourSpace';
 import { shrinkSteps } from '../../src/photo/shrinking';
 import { workingCopyFrom } from '../../src/photo/workingCopy';

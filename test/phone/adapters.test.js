@@ -100,8 +100,7 @@ test("the app's core loads with Expo's TextDecoder, which knows only UTF-8", () 
     expect(() => new TextDecoder('latin1')).toThrow();
     jest.isolateModules(() => {
         expect(require('../../src/projects/projectStore').createProjectStore).toBeInstanceOf(Function);
-        expect(() => require('../../src/photo/header').checkHeader(require('../support/headers').gif(2))).toThrow(
-            'Unsupported image',
-        );
+        const slices = require('../../src/photo/header').checkHeader(require('../support/headers').gif(2));
+        expect(() => [...slices]).toThrow('Unsupported image');
     });
 });

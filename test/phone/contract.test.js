@@ -72,6 +72,11 @@ describe.each([
         ]);
     });
 
+    test('a Buffer is written like any bytes', async () => {
+        await files.write('p/f', Buffer.from([1, 2]));
+        expect(await read('p/f')).toEqual([1, 2]);
+    });
+
     test('chunks may reuse their memory, and a range stops at the end', async () => {
         const chunk = new Uint8Array(2);
         expect(await files.write('p/f', async (write) => [1, 2, 3].forEach((value) => write(chunk.fill(value))))).toBe(

@@ -1,4 +1,5 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { PNG } from 'pngjs';
 import { Platform } from 'react-native';
 
 import { sweepCache } from '../../src/device/cache';
@@ -7,9 +8,11 @@ import pickers from '../../src/device/pickers';
 import storage from '../../src/device/storage';
 import { preparePhoto } from '../../src/photo/preparePhoto';
 import { createPace } from '../../src/utilities/pacing';
-import { DECODER_PNGS, graysOf } from '../support/colour';
-import { gif, heif } from '../support/headers';
-import { card, pngOf } from '../support/pictures';
+import { DECODER_PNGS, graysOf, P3_PROFILE, withProfile } from '../support/colour';
+import { gif, heif, webp } from '../support/headers';
+import { card, exifOf, jpegOf, pngOf, storedAs } from '../support/pictures';
+import { withChunk } from '../support/pngChunk.mjs';
+import { randomFrom } from '../support/random.mjs';
 import { disk } from './mocks/fileSystem';
 import { system } from './mocks/manipulator';
 import { offerPhoto } from './mocks/system';
@@ -23,7 +26,7 @@ afterEach(() => {
 });
 
 test.each(DECODER_PNGS)('a decoded PNG in %s becomes sRGB luma over white', async (_, png, grays) => {
-    offerPhoto({ bytes: HEIC, png, upright: { width: 3, height: 1 } });
+    offerPhoto({ bytes: png, upright: { width: 3, height: 1 } });
     const result = graysOf((await importWith('library')).png);
     expect(result).toHaveLength(3);
     result.forEach((gray, i) => expect(Math.abs(gray - grays[i])).toBeLessThanOrEqual(grays[i] % 255 ? 1 : 0));
@@ -48,6 +51,63 @@ test('a small photo is redrawn at its own size, and the original is left alone',
     expect(disk.filesIn('provider')).toEqual(Platform.OS === 'android' ? ['original'] : []);
 });
 
+describe('a Display P3 photo', () => {
+    const random = randomFrom(3);
+    const [width, height] = [64, 48];
+    const data = Uint16Array.from({ length: 4 * width * height }, (_, i) =>
+        i % 4 === 3 ? 65535 : 65535 * (0.45 + 0.4 * Math.sin(((i >> 2) % width) / 9 + 2 * (i % 4)) + 0.1 * random()),
+    );
+    const png = withProfile(PNG.sync.write({ width, height, data }, { bitDepth: 16 }), P3_PROFILE);
+
+    async function imported(bytes) {
+        offerPhoto({ bytes, png, upright: { width, height } });
+        const { picture } = await importWith('library');
+        return { grays: picture.data, bitDepth: system.saved[24] };
+    }
+
+    test('is read in 8 bits on iOS, with the same grays, unless it may be transparent', async () => {
+        const direct = await imported(heif(['heic'], width, height, 'urn:mpeg:hevc:2015:auxid:1'));
+        const ordinary = await imported(heif(['heic'], width, height));
+        expect([direct.bitDepth, ordinary.bitDepth]).toEqual([16, Platform.OS === 'ios' ? 8 : 16]);
+        const error = direct.grays.reduce((sum, gray, i) => sum + Math.abs(gray - ordinary.grays[i]), 0);
+        expect(error / direct.grays.length).toBeLessThan(1);
+    });
+});
+
+describe.each([
+    ['WebP', (stored, exif) => webp(stored.width, stored.height, { exif })],
+    ['PNG', (stored, exif) => withChunk(pngOf(stored), 'eXIf', exif)],
+])('a %s', (_, fileOf) => {
+    test.each([2, 3, 4, 5, 6, 7, 8])('with EXIF orientation %i is turned upright, once', async (orientation) => {
+        const stored = storedAs(card(8, 12), orientation);
+        const exif = exifOf({ orientation });
+        offerPhoto({ bytes: fileOf(stored, exif), png: pngOf(stored), upright: stored });
+        expect(await importWith('library')).toMatchObject({ picture: card(8, 12), upright: { width: 8, height: 12 } });
+        expect(system.opened.map((bytes) => bytes.includes(exif))).toEqual([false]);
+    });
+});
+
+test('a JPEG with no end marker reaches the decoder with one', async () => {
+    const jpeg = jpegOf(card(40, 30));
+    offerPhoto({ bytes: jpeg.subarray(0, -2), png: pngOf(card(40, 30)) });
+    await importWith('browser');
+    expect(system.opened).toEqual([jpeg]);
+});
+
+test('a picture that decodes larger than its header says is too large', async () => {
+    offerPhoto({ upright: { width: 9000, height: 9000 } });
+    await expect(importWith('library')).rejects.toThrow('Image too large');
+    expect(system.resizes).toEqual([]);
+});
+
+test('a provider that streams gives its photo, within the size limit', async () => {
+    disk.providerStreams = true;
+    offerPhoto({ size: null });
+    expect((await importWith('browser')).picture).toEqual(card(40, 30));
+    offerPhoto({ bytes: Buffer.alloc(40_000_001), size: null });
+    await expect(importWith('browser')).rejects.toThrow('Image too large');
+});
+
 describe.each(['library', 'browser'])('from the %s', (picker) => {
     test.each([
         ['a stated 50 MB', () => ({ size: 50e6 }), 'Image too large'],
@@ -61,7 +121,7 @@ describe.each(['library', 'browser'])('from the %s', (picker) => {
     ])('%s is refused before decoding', async (_, photo, message) => {
         offerPhoto(photo());
         await expect(importWith(picker)).rejects.toThrow(message);
-        expect(system.decodes).toBe(0);
+        expect(system.opened).toEqual([]);
     });
 
     test('backing out is no error', async () => {

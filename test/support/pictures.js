@@ -41,12 +41,12 @@ export const withSegment = (jpeg, marker, body) =>
 
 export const PRIVATE_TEXT = 'GPS 12.3456N 65.4321E';
 
-/** The JPEG with an EXIF block that holds an orientation, a private description, and optionally a size and density. */
-export function withExif(jpeg, { orientation = 1, dpi = [72, 72], statedSize = [1, 1] }) {
+/** An EXIF block that holds an orientation, a private description, and optionally a size and density. */
+export function exifOf({ orientation = 1, dpi = [72, 72], statedSize = [1, 1] }) {
     const entry = (tag, type, count, value) => bytesOf(u16(tag), u16(type), u32(count), value);
     const short = (tag, value) => entry(tag, 3, 1, [...u16(value), 0, 0]);
     const [densityAt, sizesAt, textAt] = [86, 102, 132];
-    const tiff = bytesOf(
+    return bytesOf(
         'MM\0*',
         u32(8),
         u16(6),
@@ -64,8 +64,9 @@ export function withExif(jpeg, { orientation = 1, dpi = [72, 72], statedSize = [
         u32(0),
         `${PRIVATE_TEXT}\0`,
     );
-    return withSegment(jpeg, 0xe1, bytesOf('Exif\0\0', tiff));
 }
+
+export const withExif = (jpeg, fields) => withSegment(jpeg, 0xe1, bytesOf('Exif\0\0', exifOf(fields)));
 
 /** How a camera with this EXIF orientation stores an upright picture. */
 export function storedAs({ data, width, height }, orientation) {

@@ -10,20 +10,30 @@ import { PathUtilities } from '../../../node_modules/expo-file-system/src/pathUt
 
 const root = fs.mkdtempSync(path.join(os.tmpdir(), 'lithophane-phone-'));
 
-/** `room` is how many more bytes can be written. `reported` overrides the free space that the system states. */
+/**
+ * `room` is how many more bytes can be written. `reported` overrides the free space that the system states.
+ * `providerStreams` makes the provider hand over pipes, which have no length.
+ */
 export const disk = {
     root,
     reset() {
         fs.rmSync(root, { recursive: true, force: true });
         for (const folder of ['documents', 'cache', 'provider'])
             fs.mkdirSync(path.join(root, folder), { recursive: true });
-        Object.assign(disk, { room: 1e10, reported: undefined, failsSilently: false, openHandles: 0 });
+        Object.assign(disk, {
+            room: 1e10,
+            reported: undefined,
+            failsSilently: false,
+            providerStreams: false,
+            openHandles: 0,
+        });
     },
     filesIn: (folder) =>
         fs
             .readdirSync(path.join(root, folder), { recursive: true })
             .filter((name) => fs.statSync(path.join(root, folder, name)).isFile())
             .sort(),
+    read: (uri) => fs.readFileSync(new File(uri).path),
     /** Puts a file where only the system could, and returns its URI. The provider's files are the user's originals. */
     plant(relative, bytes) {
         fs.mkdirSync(path.dirname(path.join(root, relative)), { recursive: true });
@@ -83,8 +93,12 @@ export class File extends Entry {
     get exists() {
         return this.stats?.isFile() ?? false;
     }
+    get isPipe() {
+        return disk.providerStreams && this.uri.startsWith('content://');
+    }
     get size() {
-        return this.stats?.size ?? 0;
+        if (this.isPipe) return 0;
+        return this.stats?.size ?? null;
     }
     create({ intermediates, overwrite } = {}) {
         if (intermediates) fs.mkdirSync(path.dirname(this.path), { recursive: true });
@@ -96,11 +110,12 @@ export class File extends Entry {
     async copy(target) {
         const bytes = await this.bytes();
         target.create();
-        append(target.path, bytes);
+        if (!this.isPipe) append(target.path, bytes);
     }
     open(mode) {
         const { path: file } = this;
         fs.accessSync(file);
+        if (this.isPipe) throw new Error('Illegal seek');
         disk.openHandles++;
         return {
             offset: 0,
@@ -110,7 +125,8 @@ export class File extends Entry {
                 return bytes;
             },
             writeBytes(bytes) {
-                if (mode === 'r' || bytes[Symbol.toStringTag] !== 'Uint8Array') throw new Error('Cannot write that');
+                const kind = Platform.OS === 'ios' ? bytes.constructor.name : bytes[Symbol.toStringTag];
+                if (mode === 'r' || kind !== 'Uint8Array') throw new Error('Cannot write that');
                 append(file, bytes);
             },
             close: () => disk.openHandles--,

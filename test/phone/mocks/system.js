@@ -35,11 +35,12 @@ export function offerPhoto({
     png = bytes,
     upright = { width: 40, height: 30 },
     size = bytes.length,
+    fileName = 'IMG_7.HEIC',
 } = {}) {
-    Object.assign(system, { png, upright });
+    Object.assign(system, { png, size: upright });
     const picked = (asset) => ({ canceled: false, assets: [asset] });
     const fromLibrary = () =>
-        picked({ uri: disk.plant('cache/ImagePicker/copy.jpeg', bytes), fileName: 'IMG_7.HEIC', fileSize: size });
+        picked({ uri: disk.plant('cache/ImagePicker/copy.jpeg', bytes), fileName, fileSize: size });
     launchImageLibraryAsync.mockImplementation(async () => fromLibrary());
     getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => {
         const isCopied = copyToCacheDirectory || Platform.OS === 'ios';
@@ -51,3 +52,23 @@ export function offerPhoto({
     });
     return { fromLibrary };
 }
+
+/**
+ * Android recreates the activity while the library is open: that launch never settles, and the next is answered
+ * "cancelled" at once. The returned function ends the first launch, which no phone does, so that later tests start clean.
+ */
+export function losePick() {
+    let end;
+    launchImageLibraryAsync.mockImplementationOnce(() => new Promise((resolve) => (end = resolve)));
+    launchImageLibraryAsync.mockResolvedValueOnce(CANCELLED);
+    return () => end(CANCELLED);
+}
+
+/** Android has recreated the activity at some other time. */
+export const unregisterLauncher = () =>
+    launchImageLibraryAsync.mockRejectedValue(
+        new Error(
+            "Call to function 'ExponentImagePicker.launchImageLibraryAsync' has been rejected.\n→ Caused by: " +
+                'java.lang.IllegalStateException: Attempting to launch an unregistered ActivityResultLauncher',
+        ),
+    );
