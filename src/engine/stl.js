@@ -3,6 +3,10 @@ import { triangleCount } from './strips';
 const HEADER = 'Lithophane Maker binary STL, millimetres';
 const HEADER_BYTES = 84;
 const TRIANGLE_BYTES = 50;
+// Two records are a whole number of floats. Shifted by two bytes, the second of them starts on a float too.
+const SHIFT_BYTES = 2;
+const FLOATS_PER_PAIR = (2 * TRIANGLE_BYTES) / 4;
+const SECOND_RECORD_FLOAT = (SHIFT_BYTES + TRIANGLE_BYTES) / 4;
 const TRIANGLES_PER_CHUNK = 10_000;
 
 export const stlSize = (triangles) => HEADER_BYTES + TRIANGLE_BYTES * triangles;
@@ -14,16 +18,17 @@ function header(triangles) {
     return bytes;
 }
 
-/** Writes a strip's triangles from `first` up to `end`, one for each 25 floats, starting at float `at`. */
+/** Writes a strip's triangles from `first` up to `end`, into every second record, starting at float `at`. */
 function writeStrip(floats, at, positions, strip, first, end) {
     const { sqrt } = Math;
+    const stride = FLOATS_PER_PAIR;
     let [ax, ay, az] = positions.subarray(3 * strip[first], 3 * strip[first] + 3);
     let [bx, by, bz] = positions.subarray(3 * strip[first + 1], 3 * strip[first + 1] + 3);
     let ux = bx - ax;
     let uy = by - ay;
     let uz = bz - az;
     let turn = first & 1 ? -1 : 1;
-    for (let k = first + 2, stop = end + 2; k < stop; k++, at += 25) {
+    for (let k = first + 2, stop = end + 2; k < stop; k++, at += stride) {
         const c = 3 * strip[k];
         const cx = (floats[at + 9] = positions[c]);
         const cy = (floats[at + 10] = positions[c + 1]);
@@ -64,7 +69,7 @@ function createWriter({ positions, strips }) {
         for (let written = 0; written < count;) {
             const whole = strips[strip].length - 2;
             const end = Math.min(whole, first + count - written);
-            writeStrip(floats, start + 25 * written, positions, strips[strip], first, end);
+            writeStrip(floats, start + FLOATS_PER_PAIR * written, positions, strips[strip], first, end);
             written += end - first;
             first = end % whole;
             if (first === 0) strip++;
@@ -84,14 +89,14 @@ export function* stlChunks(mesh) {
     yield header(triangles);
     const write = createWriter(mesh);
     const pairs = Math.ceil(Math.min(triangles, TRIANGLES_PER_CHUNK) / 2);
-    const staged = new Float32Array(25 * pairs);
-    const joined = new Float32Array(25 * pairs + 1);
-    const bytes = new Uint8Array(joined.buffer, 2);
+    const staged = new Float32Array(FLOATS_PER_PAIR * pairs);
+    const joined = new Float32Array(FLOATS_PER_PAIR * pairs + 1);
+    const bytes = new Uint8Array(joined.buffer, SHIFT_BYTES);
     for (let left = triangles; left > 0; left -= TRIANGLES_PER_CHUNK) {
         const count = Math.min(left, TRIANGLES_PER_CHUNK);
         write(staged, 0, Math.ceil(count / 2));
         bytes.set(new Uint8Array(staged.buffer));
-        write(joined, 13, Math.floor(count / 2));
+        write(joined, SECOND_RECORD_FLOAT, Math.floor(count / 2));
         yield bytes.subarray(0, TRIANGLE_BYTES * count);
     }
 }

@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import { strToU8 } from 'fflate';
 
 import { couponMesh } from '../engine/coupon';
@@ -19,6 +20,11 @@ export const BUILD_STEPS = ['Mesh', 'STL', 'Coupon', 'PDF', 'ZIP'];
 
 // For the small files, and because a phone reports raw free space, of which an app cannot use all.
 const SPARE_BYTES = 5_000_000;
+const CHUNK_BYTES = 524_288;
+
+function* chunksOf(bytes) {
+    for (let at = 0; at < bytes.length; at += CHUNK_BYTES) yield bytes.subarray(at, at + CHUNK_BYTES);
+}
 
 /** The free space that a project's build needs. Each file is written twice: by itself, and in the ZIP. */
 export const bytesToBuild = ({ photo, params }) =>
@@ -32,31 +38,37 @@ export async function buildKit(project, picture, { folder, builtAt, files, pdf, 
     if (problem) throw new UserError(problem);
     if (((await files.freeSpace()) ?? Infinity) < bytesToBuild(project)) throw new NoSpaceError();
 
+    const pathOf = (kind) => `${folder}/${kitFileName(project.name, kind)}`;
     const written = [];
-    const save = async (kind, content) => {
-        const path = `${folder}/${kitFileName(project.name, kind)}`;
-        written.push({ kind, path, bytes: await files.write(path, content) });
-        await pace();
-    };
-    const stlOf = (mesh) => async (write) => {
-        for (const chunk of stlChunks(mesh)) {
-            write(chunk);
-            await pace();
-        }
-    };
+    // The ZIP states each file's checksum before its data, so it is taken on the way to the disk.
+    async function save(kind, chunks) {
+        let checksum = 0;
+        const bytes = await files.write(pathOf(kind), async (write) => {
+            for (const chunk of chunks) {
+                write(chunk);
+                checksum = CRC32.buf(chunk, checksum);
+                await pace();
+            }
+        });
+        written.push({ kind, path: pathOf(kind), bytes, checksum });
+    }
 
     onStep('Mesh');
     const { mesh, section, stats } = await runPaced(modelSlices(picture, size, params), pace);
     onStep('STL');
-    await save('stl', stlOf(mesh));
+    await save('stl', stlChunks(mesh));
     onStep('Coupon');
-    await save('coupon', stlOf(couponMesh(params)));
+    await save('coupon', stlChunks(couponMesh(params)));
     onStep('PDF');
-    await save('pdf', await pdf.render(reportPages(project, stats, section), signal));
+    await save('pdf', chunksOf(await pdf.render(reportPages(project, stats, section), signal)));
     onStep('ZIP');
-    await save('png', await runPaced(grayPng(await runPaced(adjustPicture(picture, params), pace)), pace));
-    await save('json', strToU8(settingsJson(project, stats, builtAt)));
-    await save('notes', strToU8(notesText(project, stats)));
-    await save('zip', (write) => zipFiles(written, write, { files, pace }));
-    return written;
+    const adjusted = await runPaced(adjustPicture(picture, params), pace);
+    await save('png', chunksOf(await runPaced(grayPng(adjusted), pace)));
+    await save('json', [strToU8(settingsJson(project, stats, builtAt))]);
+    await save('notes', [strToU8(notesText(project, stats))]);
+    const zipBytes = await files.write(pathOf('zip'), (write) => zipFiles(written, write, { files, pace }));
+    return [
+        ...written.map(({ kind, path, bytes }) => ({ kind, path, bytes })),
+        { kind: 'zip', path: pathOf('zip'), bytes: zipBytes },
+    ];
 }

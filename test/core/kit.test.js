@@ -43,6 +43,24 @@ test('the ZIP holds the six files, stored, with true checksums and UTF-8 names',
     }
 });
 
+test('a reader that streams the ZIP finds each size and checksum before the data, and nothing after it', async () => {
+    const { app, id, fileOf } = await built({ name: 'Größe 写真' });
+    const zip = await fileOf('zip');
+    let at = 0;
+    for (const { kind, bytes } of app.project(id).output.files.slice(0, 6)) {
+        const [signature, checksum, stored, full] = [0, 14, 18, 22].map((offset) => zip.readUInt32LE(at + offset));
+        expect({ signature, hasDescriptor: zip[at + 6] & 8, checksum, stored, full }).toEqual({
+            signature: 0x04034b50,
+            hasDescriptor: 0,
+            checksum: crc32(await fileOf(kind)),
+            stored: bytes,
+            full: bytes,
+        });
+        at += 30 + zip.readUInt16LE(at + 26) + zip.readUInt16LE(at + 28) + bytes;
+    }
+    expect(zip.readUInt32LE(at)).toBe(0x02014b50);
+});
+
 test('the PNG is the adjusted photo in 8-bit gray, with no metadata', async () => {
     const { fileOf } = await built(
         { params: { flipH: true, invert: true, brightness: 0.2 } },
