@@ -1,14 +1,15 @@
 // Each picker resolves to a source, or to null if the user backed out. A source is
 // { name, statedBytes, open(): { uri, size, read() }, discard() }.
 import { Asset } from 'expo-asset';
-import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { getPendingResultAsync, launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { Linking, Platform } from 'react-native';
 
-import { logHidden, PhotoAccessDenied, UserError } from '../utilities/errors';
-import { deleteCacheCopy, isCacheCopy, OWN_CACHE } from './cache';
+import { checkFileSize } from '../photo/header';
+import { LEAST_FREE_BYTES, logHidden, needingSpace, PhotoAccessDenied, UserError } from '../utilities/errors';
+import { deleteCacheCopy, isCacheCopy, newCacheFile } from './cache';
+import { writeFile } from './files';
 import { asNoSpace } from './space';
 import storage from './storage';
 
@@ -24,9 +25,35 @@ const UNALTERED = {
     base64: false,
 };
 
+// Android's picker gives a media id as the name, or the random name of its own copy.
+const MACHINE_NAME = /^(\d+|[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12})(\.\w+)?$/i;
+
+// If Android recreates the activity and the process lives on, the library no longer opens: its launcher is
+// unregistered, or it still waits for the pick that was lost. The file browser does not go through that launcher.
+let libraryIsWaiting = false;
+let libraryIsStuck = false;
+// A pick's result can be parked a moment after the app has started and found none.
+let lostIntent;
+
+const stuckLibrary = (cause) =>
+    new UserError('Photos cannot open just now', 'Use Browse files, or close the app fully and reopen it.', { cause });
+
+const lostPick = () =>
+    new UserError('No photo arrived', 'Android closed the app while you were choosing. Use Browse files to get it.');
+
 function notHandedOver(cause) {
+    if (/unregistered ActivityResultLauncher/.test(cause.message)) throw stuckLibrary(cause);
     const hint = 'If it is stored in the cloud, download it to this device first.';
     throw asNoSpace(cause, new UserError('The photo could not be opened', hint, { cause }));
+}
+
+async function copyIn(original, copy) {
+    await original.copy(copy).catch(notHandedOver);
+    if (copy.size > 0) return;
+    // A provider that streams has no length, so Android copies nothing. Only `bytes` reads it, and all at once.
+    const bytes = await original.bytes().catch(notHandedOver);
+    checkFileSize(bytes.length);
+    await writeFile(copy, bytes);
 }
 
 function sourceAt(uri, name, statedBytes) {
@@ -36,13 +63,13 @@ function sourceAt(uri, name, statedBytes) {
         statedBytes,
         async open() {
             if (!isCacheCopy(uri)) {
-                const folder = new Directory(Paths.cache, OWN_CACHE);
-                folder.create({ idempotent: true });
-                localUri = new File(folder, randomUUID()).uri;
-                await new File(uri).copy(new File(localUri)).catch(notHandedOver);
+                localUri = newCacheFile().uri;
+                await needingSpace(LEAST_FREE_BYTES + (statedBytes ?? 0), () =>
+                    copyIn(new File(uri), new File(localUri)),
+                );
             }
             const file = new File(localUri);
-            return { uri: localUri, size: file.size, read: () => file.bytes() };
+            return { uri: localUri, size: file.size, read: () => file.bytes().catch(notHandedOver) };
         },
         discard: () => deleteCacheCopy(localUri),
     };
@@ -50,18 +77,28 @@ function sourceAt(uri, name, statedBytes) {
 
 function librarySource(result) {
     const asset = result?.assets?.[0];
-    return asset ? sourceAt(asset.uri, asset.fileName, asset.fileSize) : null;
+    return asset ? sourceAt(asset.uri, MACHINE_NAME.test(asset.fileName) ? '' : asset.fileName, asset.fileSize) : null;
+}
+
+async function takeIntent() {
+    const text = await storage.get(INTENT_KEY).catch(logHidden);
+    if (!text) return undefined;
+    await storage.remove(INTENT_KEY).catch(logHidden);
+    return JSON.parse(text);
 }
 
 const pickers = {
     /** `intent` is handed back by `resume` if Android destroys the app while the picker is open. */
     async library(intent) {
+        if (libraryIsStuck) throw stuckLibrary();
         // Launching the picker checks no permission by itself.
         if (!(await requestMediaLibraryPermissionsAsync()).granted) throw new PhotoAccessDenied();
         await storage.set(INTENT_KEY, JSON.stringify(intent));
+        libraryIsWaiting = true;
         try {
             return librarySource(await launchImageLibraryAsync(UNALTERED).catch(notHandedOver));
         } finally {
+            libraryIsWaiting = libraryIsStuck = false;
             await storage.remove(INTENT_KEY).catch(logHidden);
         }
     },
@@ -81,13 +118,22 @@ const pickers = {
         return sourceAt(localUri);
     },
 
-    /** The pick that Android parked when it destroyed the app, as { ...intent, pick }, or null. */
-    async resume() {
+    /**
+     * The pick that Android cut off by destroying the app, as { ...intent, pick }, or null. `pick` gives the photo if
+     * it was parked. Only `atLaunch` does an intent with no result mean that it was lost: later, it is still under way.
+     */
+    async resume({ atLaunch }) {
         const parked = getPendingResultAsync();
-        if ((await parked.catch(logHidden)) === null) return null;
-        const intent = (await storage.get(INTENT_KEY).catch(logHidden)) ?? null;
-        await storage.remove(INTENT_KEY).catch(logHidden);
-        return { ...JSON.parse(intent), pick: () => parked.then(librarySource, notHandedOver) };
+        if ((await parked.catch(logHidden)) !== null) {
+            const intent = (await takeIntent()) ?? lostIntent;
+            return { ...intent, pick: () => parked.then(librarySource, notHandedOver) };
+        }
+        if (!atLaunch) return null;
+        libraryIsStuck = libraryIsWaiting;
+        lostIntent = await takeIntent();
+        return lostIntent && Platform.OS === 'android'
+            ? { ...lostIntent, pick: () => Promise.reject(lostPick()) }
+            : null;
     },
 
     openSettings: () => Linking.openSettings(),

@@ -16,5 +16,8 @@ export function fileSize(bytes) {
     return bytes < 999_500 ? `${Math.round(bytes / 1000)} kB` : `${decimal(bytes / 1e6, 1)} MB`;
 }
 
-export const shortDate = (iso) =>
-    new Date(iso).toLocaleDateString(undefined, { year: 'numeric', month: 'short', day: 'numeric' });
+const DAY = { year: 'numeric', month: 'short', day: 'numeric' };
+
+export const shortDate = (iso) => new Date(iso).toLocaleDateString(undefined, DAY);
+
+export const dateAndTime = (date) => date.toLocaleString(undefined, { ...DAY, hour: 'numeric', minute: '2-digit' });

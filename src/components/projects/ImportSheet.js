@@ -19,7 +19,7 @@ export default function ImportSheet({ replaceId, isExample, pick, onDone, onCanc
     const startGiven = useEffectEvent(() => pick && start(pick, { isExample }));
     useEffect(() => {
         startGiven();
-    }, []);
+    }, [pick]);
 
     return (
         <Dialog title={replaceId ? 'Replace photo' : 'Choose a photo'} onDismiss={() => isSaving || onCancel()}>

@@ -2,11 +2,12 @@ import { useEffect, useRef, useState } from 'react';
 
 import decoder from '../../device/decoder';
 import { preparePhoto } from '../../photo/preparePhoto';
+import { dateAndTime } from '../../utilities/format';
 import { createPace } from '../../utilities/pacing';
 import useAction from '../common/useAction';
 import { useStore } from './ProjectsProvider';
 
-const withoutExtension = (fileName) => fileName.replace(/\.[a-z\d]{2,5}$/i, '');
+const nameFor = (fileName) => fileName.replace(/\.[a-z\d]{2,5}$/i, '') || `Photo ${dateAndTime(new Date())}`;
 
 /** Picks and imports a photo, as a new project or in place of `replaceId`'s. Unmounting cancels it. */
 export default function useImport(replaceId, onDone) {
@@ -30,7 +31,7 @@ export default function useImport(replaceId, onDone) {
             const prepared = await preparePhoto(source, { decoder, pace, onProgress: setProgress });
             // From here the photo is being saved, and the sheet no longer offers Cancel.
             setProgress(1);
-            const name = isExample ? 'Example landscape' : withoutExtension(source.name);
+            const name = isExample ? 'Example landscape' : nameFor(source.name);
             if (replaceId) await store.replacePhoto(replaceId, prepared);
             onDone(replaceId ?? (await store.create(prepared, { name, isExample })));
         });

@@ -6,7 +6,7 @@ import pickers from '../../device/pickers';
 import useLoaded from '../common/useLoaded';
 import { useStore } from './ProjectsProvider';
 
-/** Loads the projects, then hands `onParkedPick` any photo that was picked while Android had closed the app. */
+/** Loads the projects, then hands `onParkedPick` any pick that Android cut off by closing the app. */
 export default function useLaunch(onParkedPick) {
     const store = useStore();
     const [attempt, setAttempt] = useState(0);
@@ -16,14 +16,14 @@ export default function useLaunch(onParkedPick) {
         return true;
     });
 
-    const resume = useEffectEvent(async () => {
-        const parked = await pickers.resume();
+    const resume = useEffectEvent(async (atLaunch) => {
+        const parked = await pickers.resume({ atLaunch });
         if (parked) onParkedPick(parked);
     });
     useEffect(() => {
         if (!loaded) return undefined;
-        resume();
-        const subscription = AppState.addEventListener('change', (state) => state === 'active' && resume());
+        resume(true);
+        const subscription = AppState.addEventListener('change', (state) => state === 'active' && resume(false));
         return () => subscription.remove();
     }, [loaded]);
 
