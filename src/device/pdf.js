@@ -1,8 +1,8 @@
 import { Buffer } from 'buffer';
 import { printToFileAsync } from 'expo-print';
 
-import { PAGE } from '../kit/report';
 import { reportHtml } from '../kit/reportHtml';
+import { PAGE } from '../kit/typesetting';
 import { Cancelled, UserError } from '../utilities/errors';
 import { deleteCacheCopy } from './cache';
 import { asNoSpace } from './space';

@@ -1,5 +1,7 @@
 import { Buffer } from 'buffer';
 
+import { palette } from '../styles/palette';
+
 const POLICY = "default-src 'none'; script-src 'unsafe-inline'; style-src 'unsafe-inline'; font-src data:";
 
 export const PDF_FAILED = 'pdf-failed';
@@ -32,7 +34,7 @@ export function pdfPage(bytes) {
     return `<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<style>body { margin: 10px; background: #DDDDDD } canvas { display: block; width: 100%; max-width: 900px; margin: 10px auto }</style>
+<style>body { margin: 10px; background: ${palette.grey} } canvas { display: block; width: 100%; max-width: 900px; margin: 10px auto }</style>
 </head><body data-pdf="${Buffer.from(bytes).toString('base64')}">
 ${scripts.map((script) => `<script type="module">${script}</script>`).join('\n')}
 </body></html>`;

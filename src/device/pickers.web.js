@@ -1,5 +1,6 @@
-import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
+
+import { fetchAsset } from './assets.web';
 
 const sourceOf = (blob) => ({
     name: blob.name ?? '',
@@ -15,8 +16,7 @@ async function choose() {
     return sourceOf(asset.file);
 }
 
-// Loaded with the page, so that the example works offline like everything else.
-const example = fetch(Asset.fromModule(require('../../assets/photos/example.png')).uri).then((reply) => reply.blob());
+const example = fetchAsset(require('../../assets/photos/example.png'));
 
 const pickers = {
     // A browser has one chooser for both. expo-image-picker's would judge the file by its MIME type.

@@ -28,7 +28,7 @@ export const DEFAULT_PARAMS = {
     gamma: 1,
     flipH: false,
     invert: false,
-    samples: 256,
+    samples: 512,
 };
 
 export const isArc = (shape) => SHAPES[shape].degrees > 0;

@@ -19,15 +19,18 @@ export const heightAt = (photo, widthMm) =>
 
 export const heightFits = (heightMm) => heightMm >= HEIGHT_MM.min && heightMm <= HEIGHT_MM.max;
 
-/** One decimal, or as many more as it takes for the figure to agree with the verdict. */
-export function heightText(heightMm) {
-    let decimals = 1;
+/** With `fewest` decimals, or as many more as it takes for the figure to agree with the verdict. */
+export function heightText(heightMm, fewest = 1) {
+    let decimals = fewest;
     const misleads = (shown) => shown === 0 || heightFits(shown) !== heightFits(heightMm);
     while (decimals < 12 && misleads(Number(heightMm.toFixed(decimals)))) decimals++;
     return decimal(heightMm, decimals);
 }
 
 export const heightLabel = (heightMm) => `${heightText(heightMm)} mm`;
+
+/** For a height that stands beside a bounding box, or is meant for a frame. */
+export const exactHeightLabel = (heightMm) => `${heightText(heightMm, 2)} mm`;
 
 export const heightProblem = (heightMm) =>
     heightFits(heightMm) ? null : `Adjust width: height ${heightLabel(heightMm)} out of range`;

@@ -1,44 +1,43 @@
 import { COUPON, couponSteps } from '../engine/coupon';
 import { boxSize, decimal, mm } from '../utilities/format';
 import { modelFacts } from './facts';
-import { GUIDANCE } from './guidance';
+import { READING_THE_COUPON, UNITS_AND_AXES } from './guidance';
 import { sectionPlot } from './sectionPlot';
+import { COLUMN_WIDTH, heading, paragraph, table, title, TYPE } from './typesetting';
 
-/** A4, in points. */
-export const PAGE = { width: 595, height: 842, margin: 48 };
+const PLOT_BOX = { width: COLUMN_WIDTH, height: 165, fontSize: TYPE.small };
+const FACT_OFFSETS = [0, 135];
+const COUPON_OFFSETS = [0, 38, 104];
 
-const PLOT_BOX = { width: PAGE.width - 2 * PAGE.margin, height: 170, fontSize: 9 };
-
-/**
- * What the PDF says, apart from how it is drawn: two pages of blocks. A block is one of `title`, `name` (the user's
- * text), `heading`, `text`, `rows` (with an optional `head`) or `plot`.
- */
+/** The PDF's two pages. Each part is a drawing, or the user's text as { name }, which its writer has to wrap. */
 export function reportPages({ name, params }, stats, section) {
     const couponBox = { x: COUPON.steps * COUPON.stepMm, y: COUPON.heightMm, z: params.maxThkMm };
+    const steps = couponSteps(params).map(({ step, fromMm, toMm, thicknessMm }) => [
+        String(step),
+        `${fromMm}–${toMm}`,
+        decimal(thicknessMm, 4),
+    ]);
     return [
         [
-            { title: 'Lithophane report' },
+            title('Lithophane report'),
             { name },
-            { heading: 'Dimensions and settings' },
-            { rows: modelFacts(params, stats) },
-            { heading: 'Section at mid-height' },
-            { plot: sectionPlot(section, params, PLOT_BOX) },
-            { text: GUIDANCE[0].paragraphs.join(' ') },
+            heading('Dimensions and settings'),
+            table(modelFacts(params, stats), FACT_OFFSETS),
+            heading('Section at mid-height'),
+            sectionPlot(section, params, PLOT_BOX),
+            ...UNITS_AND_AXES.paragraphs.map(paragraph),
         ],
         [
-            { title: 'Thickness coupon' },
-            { text: `One solid of ${COUPON.steps} steps, each ${mm(COUPON.stepMm)} wide: ${boxSize(couponBox)}.` },
-            {
-                head: ['Step', 'Position along X (mm)', 'Thickness (mm)'],
-                rows: couponSteps(params).map(({ step, fromMm, toMm, thicknessMm }) => [
-                    String(step),
-                    `${fromMm}–${toMm}`,
-                    decimal(thicknessMm, 4),
-                ]),
-            },
-            { heading: 'Before you print' },
-            { text: 'These values describe geometry only, not measured light transmission.' },
-            { text: 'No print was performed. Print the coupon first, and judge it under the light that you will use.' },
+            title('Thickness coupon'),
+            paragraph(`One solid of ${COUPON.steps} steps, each ${mm(COUPON.stepMm)} wide: ${boxSize(couponBox)}.`),
+            heading('Steps along X, and their thickness'),
+            table(steps, COUPON_OFFSETS, { head: ['Step', 'X (mm)', 'mm thick'], groups: 3 }),
+            heading(READING_THE_COUPON.heading),
+            ...READING_THE_COUPON.paragraphs.map(paragraph),
+            heading('Before you print'),
+            paragraph(
+                'No print was performed. Print the coupon first, standing up like the model. The print notes in the kit give the slicer settings.',
+            ),
         ],
     ];
 }

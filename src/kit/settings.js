@@ -1,7 +1,7 @@
 import { couponSteps } from '../engine/coupon';
+import { withoutNoise } from './facts';
 
-// A ten-thousandth of a millimetre hides floating-point noise and nothing else.
-const rounded = (_, value) => (typeof value === 'number' ? Number(value.toFixed(4)) : value);
+const rounded = (_, value) => (typeof value === 'number' ? withoutNoise(value) : value);
 
 export function settingsJson({ name, photo, params }, stats, builtAt) {
     const { originalWidthPx, originalHeightPx, widthPx, heightPx } = photo;

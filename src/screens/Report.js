@@ -6,14 +6,15 @@ import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
 import Spinner from '../components/common/Spinner';
 import useLoaded from '../components/common/useLoaded';
+import PdfFrame from '../components/files/PdfFrame';
 import useShare from '../components/files/useShare';
-import { loadPdf, PdfFrame } from '../device/pdfViewer';
+import { loadPdfSource } from '../device/pdfSource';
 import { shared } from '../styles/theme';
 
 export default function Report({ project }) {
     const file = project.output.files.find(({ kind }) => kind === 'pdf');
     const { shareOn, problem } = useShare(project.id);
-    const { value: source, error } = useLoaded(file?.path, async () => file && loadPdf(file.path));
+    const { value: source, error } = useLoaded(file?.path, async () => file && loadPdfSource(file.path));
     const [failed, setFailed] = useState(false);
 
     function content() {

@@ -10,21 +10,24 @@ export const fileOf = (buffer, name = 'Photo.png') => ({ name, mimeType: 'applic
 
 export const cardFile = (width, height, name) => fileOf(pngOf(card(width, height)), name);
 
-export async function pdfPages(bytes) {
+/** Each page's runs of text, with their places and sizes. */
+export async function pdfItems(bytes) {
     const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
     const pdf = await getDocument({ data: new Uint8Array(bytes), verbosity: 0 }).promise;
     const pages = [];
     for (let number = 1; number <= pdf.numPages; number++) {
-        const { items } = await (await pdf.getPage(number)).getTextContent();
-        pages.push(
-            items
-                .map(({ str }) => str)
-                .join(' ')
-                .replace(/\s+/g, ' '),
-        );
+        pages.push((await (await pdf.getPage(number)).getTextContent()).items);
     }
     return pages;
 }
+
+export const pdfPages = async (bytes) =>
+    (await pdfItems(bytes)).map((items) =>
+        items
+            .map(({ str }) => str)
+            .join(' ')
+            .replace(/\s+/g, ' '),
+    );
 
 export function drive(page) {
     const control = (role) => (name) => page.getByRole(role, { name, exact: true });

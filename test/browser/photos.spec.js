@@ -21,7 +21,11 @@ async function webpPicture(page, picture) {
             const bitmap = await createImageBitmap(new Blob([Uint8Array.from(png)]));
             const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
             canvas.getContext('2d').drawImage(bitmap, 0, 0);
-            return [...new Uint8Array(await (await canvas.convertToBlob({ type: 'image/webp' })).arrayBuffer())];
+            return [
+                ...new Uint8Array(
+                    await (await canvas.convertToBlob({ type: 'image/webp', quality: 0.9 })).arrayBuffer(),
+                ),
+            ];
         },
         [...pngOf(picture)],
     );

@@ -1,49 +1,61 @@
 import { DEFAULT_PARAMS } from '../../src/engine/params';
 import { reportPages } from '../../src/kit/report';
 import { reportHtml } from '../../src/kit/reportHtml';
-import { expect, pdfPages, test } from './app';
+import { expect, pdfItems, pdfPages, test } from './app';
 
 const STATS = {
     widthMm: 100,
     heightMm: 75,
-    gridW: 256,
-    gridH: 192,
-    spacingMm: 0.39,
-    triangles: 100_088,
-    bbox: { x: 94, y: 75, z: 21 },
+    gridW: 512,
+    gridH: 384,
+    spacingMm: 0.196,
+    triangles: 396_788,
+    bbox: { x: 94.25, y: 75, z: 21.25 },
+    usedThicknessMm: { min: 0.91, max: 2.93 },
 };
-const htmlFor = (name) =>
-    reportHtml(
-        reportPages({ name, params: { ...DEFAULT_PARAMS, shape: 'arc90' } }, STATS, [
-            [0, 1],
-            [100, 3],
-        ]),
-    );
+const PARAMS = { ...DEFAULT_PARAMS, shape: 'arc90', minThkMm: 0.83, brightness: -0.55, contrast: 1.25, gamma: 1.25 };
+const SECTION = [
+    [0, 1],
+    [100, 3],
+];
+const PHONE_SCALE = 370 / 595;
+
+/** Two pages whose type can be read on a phone, and stays inside the margins with height to spare. */
+async function expectReadable(pdf) {
+    const pages = await pdfItems(pdf);
+    expect(pages).toHaveLength(2);
+    for (const items of pages) {
+        const words = items.filter(({ str }) => str.trim());
+        const sizes = words.flatMap(({ str, height }) => Array(str.length).fill(height * PHONE_SCALE));
+        sizes.sort((a, b) => a - b);
+        expect(sizes[0]).toBeGreaterThanOrEqual(8);
+        expect(sizes[sizes.length >> 1]).toBeGreaterThanOrEqual(9);
+        expect(Math.max(...words.map(({ transform, width }) => transform[4] + width))).toBeLessThan(595 - 30);
+        expect(Math.min(...words.map(({ transform }) => transform[5]))).toBeGreaterThan(0.1 * 842);
+    }
+}
 
 for (const name of ['<script>document.write("x")</script>', 'W'.repeat(60), '﷽'.repeat(60)]) {
-    test(`the phone's HTML prints on two pages with room to spare, named ${name.slice(0, 8)}…`, async ({ page }) => {
-        await page.setContent(htmlFor(name));
+    test(`the phone's HTML prints on two readable pages, named ${name.slice(0, 8)}…`, async ({ page }) => {
+        await page.setContent(reportHtml(reportPages({ name, params: PARAMS }, STATS, SECTION)));
         // Android prints 96 CSS pixels to the inch, and iOS may print as few as 72.
         for (const scale of [1, 96 / 72]) {
-            const pages = await pdfPages(await page.pdf({ width: `${595 / 72}in`, height: `${842 / 72}in`, scale }));
-            expect(pages).toEqual([
-                expect.stringContaining('Developed width 100 mm'),
-                expect.stringContaining('No print was performed'),
+            const pdf = await page.pdf({ width: `${595 / 72}in`, height: `${842 / 72}in`, scale });
+            expect(await pdfPages(pdf)).toEqual([
+                expect.stringMatching(/Developed width 100 mm.*Developed width \(mm\)/),
+                expect.stringMatching(/Step 0 is the thin end.*No print was performed/),
             ]);
+            if (!name.includes('﷽')) await expectReadable(pdf);
         }
-        await page.setViewportSize({ width: 595, height: 842 });
-        const heights = await page
-            .locator('section')
-            .evaluateAll((sections) => sections.map((each) => each.offsetHeight));
-        expect(Math.max(...heights)).toBeLessThan(0.8 * 842);
         await expect(page.locator('.name')).toHaveText(name);
     });
 }
 
-for (const [name, stem, isInPdf] of [
-    ['<script>(a\\b) ../x a[1]|b Größe €', 'script-a-b-x-a-1-b-Größe', true],
-    ['W'.repeat(60), 'W'.repeat(60), true],
-    ['Größe 写真 🌄', 'Größe-写真', false],
+for (const [name, stem, inPdf = name] of [
+    ['<script>(a\\b) ../x a[1]|b Größe €', 'script-a-b-x-a-1-b-Größe'],
+    ['W'.repeat(60), 'W'.repeat(60)],
+    ['Łódź 🌄 Größe 写真 ő', 'Łódź-Größe-写真-ő', 'Łódź Größe ő'],
+    ['写真', '写真', ''],
 ]) {
     test(`the name ${name.slice(0, 12)}… stays text in the kit`, async ({ app }) => {
         await app.create();
@@ -51,10 +63,10 @@ for (const [name, stem, isInPdf] of [
         await app.field('Name').fill(name);
         await app.tap('Back');
         const kit = await app.buildKit();
-        const pages = await pdfPages(kit.file('.pdf'));
-        expect([kit.names[0], kit.settings.name, pages.length]).toEqual([`${stem}.stl`, name, 2]);
+        await expectReadable(kit.file('.pdf'));
+        expect([kit.names[0], kit.settings.name]).toEqual([`${stem}.stl`, name]);
         expect(String(kit.file('.txt'))).toContain(name);
-        const [, drawn] = /Lithophane report(.*)Dimensions/.exec(pages[0]);
-        expect(drawn.replaceAll(' ', '')).toBe(isInPdf ? name.replaceAll(' ', '') : '');
+        const [, drawn] = /Lithophane report(.*)Dimensions/.exec((await pdfPages(kit.file('.pdf')))[0]);
+        expect(drawn.replaceAll(' ', '')).toBe(inPdf.replaceAll(' ', ''));
     });
 }

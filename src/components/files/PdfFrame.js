@@ -1,19 +1,13 @@
-import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import files, { fileUri } from './files';
-import { PDF_FAILED, pdfPage } from './pdfPage';
-import { comparableUri } from './uris';
-
-/** iOS shows a PDF file by itself. Android's WebView cannot, so it gets pdf.js. */
-export const loadPdf = async (path) =>
-    Platform.OS === 'ios' ? { uri: fileUri(path) } : { html: pdfPage(await files.read(path)) };
+import { PDF_FAILED } from '../../device/pdfPage';
+import { comparableUri } from '../../device/uris';
 
 // iOS may also spell a file's name with its accents decomposed.
 const plain = (uri) => decodeURI(comparableUri(uri)).normalize();
 
-/** Shows a `source` from loadPdf, and loads nothing else. */
-export function PdfFrame({ source, onError }) {
+/** Shows a `source` from loadPdfSource, and loads nothing else. */
+export default function PdfFrame({ source, onError }) {
     return (
         <WebView
             source={source}

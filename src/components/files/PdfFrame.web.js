@@ -1,11 +1,8 @@
 import { useEffect } from 'react';
 
-import files from './files';
-import { PDF_FAILED, pdfPage } from './pdfPage';
+import { PDF_FAILED } from '../../device/pdfPage';
 
-export const loadPdf = async (path) => ({ html: pdfPage(await files.read(path)) });
-
-export function PdfFrame({ source, onError }) {
+export default function PdfFrame({ source, onError }) {
     useEffect(() => {
         const listener = ({ data }) => data === PDF_FAILED && onError();
         window.addEventListener('message', listener);

@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { midSection } from '../../engine/relief';
-import { plotSvg, sectionPlot } from '../../kit/sectionPlot';
+import { drawingSvg } from '../../kit/drawing';
+import { sectionPlot } from '../../kit/sectionPlot';
 import { fonts, shared } from '../../styles/theme';
 
 export default function SectionView({ box, preview: { relief, params } }) {
@@ -16,7 +17,7 @@ export default function SectionView({ box, preview: { relief, params } }) {
             aria-label="Section: thickness across the width at mid-height, in mm"
             style={[shared.fill, { justifyContent: 'center' }]}
         >
-            <SvgXml xml={plotSvg(plot, fonts.regular)} {...size} />
+            <SvgXml xml={drawingSvg(plot, fonts.regular)} {...size} />
         </View>
     );
 }
