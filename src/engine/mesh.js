@@ -65,6 +65,16 @@ export function meshPositions(relief, params) {
     return positions;
 }
 
+/** The panel's silhouette from above, as [x, z] along the front and then along the back. */
+export function topOutline({ gridW, xs, thickness }, params) {
+    const columns = columnsOf(xs, params);
+    const front = columns.map(({ x, z, outX, outZ }, column) => {
+        const thickest = rangeOf(thickness, column, gridW).max;
+        return [x + thickest * outX, z + thickest * outZ];
+    });
+    return [...front, ...columns.map(({ x, z }) => [x, z]).reverse()];
+}
+
 function frontStrip(row, gridW) {
     const strip = new Uint32Array(2 * gridW);
     for (let at = 0, vertex = row * gridW, end = vertex + gridW; vertex < end; vertex++, at += 2) {

@@ -3,7 +3,7 @@
 import { decimal } from '../utilities/format';
 import { RANGES, SHAPES } from './params';
 
-const HEIGHT_MM = { min: 20, max: 240 };
+export const HEIGHT_MM = { min: 20, max: 240 };
 const PREVIEW_SAMPLES = 192;
 const FEWEST_SAMPLES = 16;
 
@@ -46,6 +46,23 @@ export function validWidths({ originalWidthPx, originalHeightPx }) {
 export function nearestValidWidth(photo, widthMm) {
     const widths = validWidths(photo);
     return widths && Math.min(widths.max, Math.max(widths.min, Math.round(widthMm * 10) / 10));
+}
+
+/** The heights that can be asked of this photo, rounded up to 0.1 mm, or null if no width builds. */
+export function validHeights(photo) {
+    const widths = validWidths(photo);
+    const tenthsAt = (widthMm) => (Math.round(10 * widthMm) * photo.originalHeightPx) / photo.originalWidthPx;
+    return widths && { min: Math.ceil(tenthsAt(widths.min)) / 10, max: Math.ceil(tenthsAt(widths.max)) / 10 };
+}
+
+/** The largest width, in steps of 0.1 mm, whose height is not over `heightMm`. Null outside the photo's heights. */
+export function widthForHeight(photo, heightMm) {
+    const widths = validWidths(photo);
+    if (!widths || heightMm < heightAt(photo, widths.min) || heightMm > validHeights(photo).max) return null;
+    // From just above the answer, so that heightAt decides and no rounding here can cost a step.
+    let tenths = Math.ceil((10 * heightMm * photo.originalWidthPx) / photo.originalHeightPx);
+    while (heightAt(photo, tenths / 10) > heightMm) tenths--;
+    return Math.min(widths.max, tenths / 10);
 }
 
 function gridAt({ originalWidthPx, originalHeightPx }, samples) {

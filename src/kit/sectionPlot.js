@@ -6,8 +6,11 @@ const X_STEPS_MM = [10, 20, 25, 50, 100];
 
 const multiples = (step, end) => Array.from({ length: Math.floor(end / step + 1e-9) + 1 }, (_, i) => i * step);
 
-/** The mid-height section as a drawing of the given size, for the screen and the report. */
-export function sectionPlot(section, params, { width, height, fontSize }) {
+/**
+ * The mid-height section as a drawing of the given size, for the screen and the report.
+ * `hidesWidth` leaves the figures off that axis.
+ */
+export function sectionPlot(section, params, { width, height, fontSize, hidesWidth }) {
     const { widthMm, maxThkMm } = params;
     const left = 2.4 * fontSize;
     const right = width - 1.4 * fontSize;
@@ -19,7 +22,8 @@ export function sectionPlot(section, params, { width, height, fontSize }) {
 
     const xStep = X_STEPS_MM.find((step) => x(step) - left >= 3.2 * fontSize) ?? widthMm;
     // The far edge always gets its own figure, so a tick that would crowd it is left out.
-    const xTicks = [...multiples(xStep, widthMm).filter((at) => right - x(at) >= 2.8 * fontSize), widthMm];
+    const innerTicks = multiples(xStep, widthMm).filter((at) => right - x(at) >= 2.8 * fontSize);
+    const xTicks = hidesWidth ? [] : [...innerTicks, widthMm];
     const yTicks = multiples(bottom - y(1) >= 1.1 * fontSize ? 1 : topMm, topMm);
     const label = (text, labelX, labelY, align) => ({ text, x: labelX, y: labelY, size: fontSize, align });
 

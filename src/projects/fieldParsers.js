@@ -2,6 +2,8 @@
 import * as v from 'valibot';
 
 import { RANGES } from '../engine/params';
+import { validHeights, widthForHeight } from '../engine/sizing';
+import { mmRange } from '../utilities/format';
 import { readNumber } from '../utilities/typedNumber';
 import { nameSchema, notesSchema } from './record';
 
@@ -27,3 +29,10 @@ export const NUMBER_PARSERS = Object.fromEntries(
 );
 
 export const TEXT_PARSERS = { name: textParser(nameSchema), notes: textParser(notesSchema) };
+
+/** For Fit height. Its value is the width that gives the height typed. */
+export const heightParser = (photo) => (text) => {
+    const heightMm = readNumber(text, 'mm');
+    const value = heightMm === null ? null : widthForHeight(photo, heightMm);
+    return value === null ? { error: `Enter a height of ${mmRange(validHeights(photo))}` } : { value };
+};

@@ -6,6 +6,6 @@ export const LIMIT_NOTICE = {
 };
 
 /** From the store's snapshot. A project that could not be opened still takes its place. */
-export const projectCount = ({ projects, unreadable }) => projects.length + unreadable;
+export const projectCount = ({ projects, unreadableIds }) => projects.length + unreadableIds.length;
 
 export const isFull = (snapshot) => projectCount(snapshot) >= PROJECT_LIMIT;

@@ -1,26 +1,24 @@
-import { buildKit, bytesToBuild } from '../kit/buildKit';
-import { Cancelled, explain, logHidden, needingSpace, UserError } from '../utilities/errors';
-import { createPace } from '../utilities/pacing';
-import { clip } from '../utilities/text';
-import { buildFolder, photoFolder, RECORD_PREFIX } from './paths';
-import { LIMIT_NOTICE, PROJECT_LIMIT } from './limit';
-import { createPhotoFiles } from './photoFiles';
-import { createShownProjects } from './shownProjects';
-import { edited, NAME_LENGTH, newRecord, NO_OUTPUT, paramsHash } from './record';
-import { createStoredProjects } from './storedProjects';
+import { strFromU8 } from 'fflate';
 
-const COPY_SUFFIX = ' copy';
-const buildLock = (id) => `build/${id}`;
+import { logHidden, UserError } from '../utilities/errors';
+import { buildLock, createBuilds } from './builds';
+import { copyName } from './copyName';
+import { LIMIT_NOTICE, PROJECT_LIMIT } from './limit';
+import { photoFolder, RECORD_PREFIX } from './paths';
+import { createPhotoFiles } from './photoFiles';
+import { edited, newRecord } from './record';
+import { createShownProjects } from './shownProjects';
+import { createStoredProjects } from './storedProjects';
 
 /**
  * The saved projects and everything that changes them. Each change reads the stored record afresh under one lock,
  * which browser tabs share, so no change can undo another.
  */
-export function createProjectStore({ storage, files, locks, pdf, newId }) {
+export function createProjectStore(device) {
+    const { storage, files, locks, newId } = device;
     const photos = createPhotoFiles(files);
     const stored = createStoredProjects({ storage, files, photos });
     const shown = createShownProjects();
-    const builds = new Map();
     const locked = (work) => locks.run('projects', work);
 
     async function readChecked(id) {
@@ -49,20 +47,22 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
     /** One change to one project. Its own outcome is what counts: tidying cannot turn it into a failure. */
     const change = (id, work) => locked(() => work().finally(() => showAndTidy(id).catch(logHidden)));
 
+    const builds = createBuilds(device, photos, { change, readChecked, readOrThrow, commit, saveEdits });
+
     const rebuildIndex = () => locked(stored.rebuildIndex).catch(logHidden);
 
     async function load() {
-        let unreadable = 0;
+        const unreadableIds = [];
         await locked(async () => {
             // A project that cannot be read is left exactly as it is.
             for (const id of await stored.allIds())
                 await showAndTidy(id).catch((error) => {
                     logHidden(error);
-                    unreadable++;
+                    unreadableIds.push(id);
                 });
         });
         await rebuildIndex();
-        shown.setStatus({ unreadable });
+        shown.setUnreadable(unreadableIds);
     }
 
     async function add(describe) {
@@ -84,8 +84,8 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
         await saveEdits(sourceId);
         return add(async (folder) => {
             const { name, notes, params, isExample, photo } = await readOrThrow(sourceId);
-            const copyName = clip(name, NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX;
-            return { name: copyName, notes, params, isExample, photo: await photos.copy(photo, folder) };
+            const taken = shown.snapshot().projects.map((project) => project.name);
+            return { name: copyName(name, taken), notes, params, isExample, photo: await photos.copy(photo, folder) };
         });
     }
 
@@ -94,11 +94,11 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
             const record = await readOrThrow(id);
             const photo = await photos.save(photoFolder(id, newId()), prepared);
             await commit({ ...edited(record, { photo }), isExample: false });
-            builds.get(id)?.abort();
+            builds.cancel(id);
         });
 
     async function remove(id) {
-        builds.get(id)?.abort();
+        builds.cancel(id);
         await change(id, async () => {
             await stored.erase(id);
             shown.show(id, null);
@@ -106,14 +106,15 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
         await rebuildIndex();
     }
 
-    /** Saves all of a project's waiting edits as one, so a dragged slider does not queue up a write for each step. */
-    const saveEdits = (id) =>
-        locked(async () => {
+    /** Saves all of a project's waiting edits as one, so quick typing does not queue up a write for each key. */
+    function saveEdits(id) {
+        return locked(async () => {
             const changes = shown.unsavedEdits(id);
             if (!changes) return;
             try {
                 const record = await readChecked(id);
-                if (record) await commit(edited(record, changes));
+                const next = record && edited(record, changes);
+                if (next !== record) await commit(next);
                 shown.markSaved(id, changes);
             } catch (error) {
                 shown.markUnsaved(id, error);
@@ -121,61 +122,18 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
             }
             await showAndTidy(id).catch(logHidden);
         });
+    }
 
     /** Takes any of `name`, `notes` and some `params`. They show at once, and stay, with the error, if saving fails. */
     async function edit(id, changes) {
-        if (shown.edit(id, changes)) builds.get(id)?.abort();
+        if (shown.edit(id, changes)) builds.cancel(id);
         await saveEdits(id).catch(logHidden);
     }
 
-    /** Records how a build ended, unless an edit, replacement or delete has taken its place. */
-    const endBuild = (id, folder, output) =>
-        change(id, async () => {
-            const record = await readChecked(id);
-            if (record?.output.folder !== folder) throw new Cancelled();
-            await commit({ ...record, output });
-        });
-
-    async function runBuild(id, folder, signal, onStep) {
-        const project = await change(id, async () => {
-            const record = await readOrThrow(id);
-            await commit({ ...record, output: { state: 'building', folder, files: [] } });
-            return record;
-        });
-        try {
-            const builtAt = new Date().toISOString();
-            const job = { folder, builtAt, files, pdf, pace: createPace(signal), signal, onStep };
-            const picture = await photos.picture(project.photo);
-            const kit = await needingSpace(bytesToBuild(project), () => buildKit(project, picture, job));
-            await endBuild(id, folder, {
-                state: 'ready',
-                folder,
-                builtAt,
-                paramsHash: paramsHash(project),
-                files: kit,
-            });
-        } catch (error) {
-            // On a full disk, the record can be written only once the partial files are gone.
-            await files.remove(folder).catch(logHidden);
-            const cancelled = signal.aborted || error instanceof Cancelled;
-            const failed = { state: 'failed', files: [], error: explain(error, 'Build failed').title };
-            const ending = await endBuild(id, folder, cancelled ? NO_OUTPUT : failed).catch((thrown) => thrown);
-            // Another tab's edit removes the files under a build, which is then no failure of its own.
-            throw cancelled || ending instanceof Cancelled ? new Cancelled() : error;
-        }
-    }
-
-    /** Resolves once the output is ready. Throws Cancelled if it was cancelled or the project changed meanwhile. */
-    async function build(id, onStep = () => {}) {
-        builds.get(id)?.abort();
-        const controller = new AbortController();
-        builds.set(id, controller);
-        try {
-            await saveEdits(id);
-            await locks.run(buildLock(id), () => runBuild(id, buildFolder(id, newId()), controller.signal, onStep));
-        } finally {
-            if (builds.get(id) === controller) builds.delete(id);
-        }
+    /** The export's figures, from the settings file of a ready kit. */
+    async function builtStats({ output }) {
+        const { path } = output.files.find(({ kind }) => kind === 'json');
+        return JSON.parse(strFromU8(await files.read(path))).mesh;
     }
 
     const refresh = (id) => locked(() => showAndTidy(id)).catch(logHidden);
@@ -192,8 +150,9 @@ export function createProjectStore({ storage, files, locks, pdf, newId }) {
         replacePhoto,
         remove,
         edit,
-        build,
-        cancelBuild: (id) => builds.get(id)?.abort(),
+        build: builds.build,
+        cancelBuild: builds.cancel,
+        builtStats,
         picture: photos.picture,
         thumbnail: photos.thumbnail,
     };

@@ -12,6 +12,7 @@ export const NAME_LENGTH = 60;
 const NOTES_LENGTH = 2000;
 
 export const NO_OUTPUT = { state: 'none', files: [] };
+export const MISSING_OUTPUT = { ...NO_OUTPUT, error: 'The built files have gone missing' };
 
 const textUpTo = (length, message) => v.check((text) => characterCount(text) <= length, message);
 const wholeNumber = v.pipe(v.number(), v.integer(), v.minValue(1));

@@ -1,6 +1,7 @@
+import { createObservable } from '../utilities/observable';
 import { edited, mergeChanges } from './record';
 
-// Records that were not touched are the same object, so a slider step compares the contents of only one.
+// Records that were not touched are the same object, so an edit compares the contents of only one.
 const areSame = (projects, others) =>
     projects.length === others.length &&
     projects.every((project, i) => project === others[i] || JSON.stringify(project) === JSON.stringify(others[i]));
@@ -9,8 +10,7 @@ const areSame = (projects, others) =>
 export function createShownProjects() {
     const records = new Map();
     const unsaved = new Map();
-    const listeners = new Set();
-    let snapshot = { projects: [], saveErrors: {}, unreadable: 0 };
+    const { get: snapshot, set, subscribe } = createObservable({ projects: [], saveErrors: {}, unreadableIds: [] });
 
     const shown = (id) => (unsaved.has(id) ? edited(records.get(id), unsaved.get(id)) : records.get(id));
 
@@ -19,21 +19,17 @@ export function createShownProjects() {
             .map(shown)
             .sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
         // Saving an edit usually shows nothing new, and must not redraw the Editor a second time.
-        if (!status && areSame(projects, snapshot.projects)) return;
-        snapshot = { ...snapshot, ...status, projects };
-        listeners.forEach((listener) => listener());
+        if (!status && areSame(projects, snapshot().projects)) return;
+        set({ ...snapshot(), ...status, projects });
     }
 
     const setSaveError = (id, error) =>
-        publish(snapshot.saveErrors[id] === error ? null : { saveErrors: { ...snapshot.saveErrors, [id]: error } });
+        publish(snapshot().saveErrors[id] === error ? null : { saveErrors: { ...snapshot().saveErrors, [id]: error } });
 
     return {
-        snapshot: () => snapshot,
-        subscribe(listener) {
-            listeners.add(listener);
-            return () => listeners.delete(listener);
-        },
-        setStatus: publish,
+        snapshot,
+        subscribe,
+        setUnreadable: (unreadableIds) => publish({ unreadableIds }),
 
         show(id, record) {
             if (record) {
@@ -42,7 +38,8 @@ export function createShownProjects() {
                 records.delete(id);
                 unsaved.delete(id);
             }
-            publish();
+            const unreadableIds = snapshot().unreadableIds.filter((other) => other !== id);
+            publish(unreadableIds.length < snapshot().unreadableIds.length ? { unreadableIds } : null);
         },
 
         /** Returns whether the changes make any difference. */

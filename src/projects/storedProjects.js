@@ -16,7 +16,7 @@ import {
     workingPathIn,
 } from './paths';
 import { photoRecord } from './photoFiles';
-import { newRecord, NO_OUTPUT, paramsHash, parseRecord, serialize } from './record';
+import { MISSING_OUTPUT, newRecord, NO_OUTPUT, paramsHash, parseRecord, serialize } from './record';
 
 export function createStoredProjects({ storage, files, photos }) {
     const write = (record) => storage.set(recordKey(record.id), serialize(record));
@@ -53,19 +53,26 @@ export function createStoredProjects({ storage, files, photos }) {
         return restored;
     }
 
-    async function outputIsWhole(record) {
-        if (record.output.paramsHash !== paramsHash(record)) return false;
-        for (const { path, bytes } of record.output.files) {
+    async function hasItsFiles({ output }) {
+        for (const { path, bytes } of output.files) {
             if ((await files.size(path)) !== bytes) return false;
         }
         return true;
     }
 
-    /** The record, without an output that is stale, incomplete, or left "building" by a build that is not running. */
-    async function clearStaleOutput(record, isBuilding) {
+    async function trueOutput(record, isBuilding) {
         const { state } = record.output;
-        if (state === 'ready' ? await outputIsWhole(record) : state !== 'building' || isBuilding) return record;
-        const cleared = { ...record, output: NO_OUTPUT };
+        if (state === 'building' && !isBuilding) return NO_OUTPUT;
+        if (state !== 'ready') return record.output;
+        if (record.output.paramsHash !== paramsHash(record)) return NO_OUTPUT;
+        return (await hasItsFiles(record)) ? record.output : MISSING_OUTPUT;
+    }
+
+    /** Clears an output that is stale, incomplete, or left "building" by a build that is not running. */
+    async function clearStaleOutput(record, isBuilding) {
+        const output = await trueOutput(record, isBuilding);
+        if (output === record.output) return record;
+        const cleared = { ...record, output };
         // If this fails, the same check clears the output again next time.
         await write(cleared).catch(logHidden);
         return cleared;

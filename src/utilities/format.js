@@ -5,6 +5,9 @@ export const mm = (value, decimals) => `${decimal(value, decimals)} mm`;
 
 export const mmRange = ({ min, max }) => (min === max ? mm(min) : `${decimal(min)}–${mm(max)}`);
 
+/** For an upper limit, which must not read lower than it is. */
+export const roundedUp = (value) => Math.ceil(Number((10 * value).toFixed(6))) / 10;
+
 export const boxSize = ({ x, y, z }) => `${decimal(x)} × ${decimal(y)} × ${mm(z)}`;
 
 export const gridSize = ({ gridW, gridH }) => `${gridW} × ${gridH}`;

@@ -13,6 +13,8 @@ import { card, draw } from '../support/pictures';
 import { readStl } from '../support/stl';
 import { newDevice, oneProject, prepared } from '../support/store';
 
+const textsIn = (html) => Array.from(String(html).matchAll(/<text[^>]*>([^<]*)/g), ([, text]) => text);
+
 const folder = scratchFolder();
 
 async function built(changes, photo) {
@@ -81,7 +83,7 @@ test('the STL, report, settings and notes agree on a size taken from the origina
     expect(stl.size[1]).toBe(240);
     expect(mesh).toMatchObject({ widthMm: 160, heightMm: 240, gridW: 85, gridH: 128, triangles: stl.triangles.length });
     expect(mesh.bbox.x).toBeCloseTo(stl.size[0], 3);
-    expect(report).toContain('<td>Height</td><td>240 mm</td>');
+    expect(textsIn(report).join('|')).toContain('Developed width|160 mm|Height|240 mm');
     for (const text of [
         'Developed width: 160 mm',
         'Height: 240 mm',
@@ -90,6 +92,55 @@ test('the STL, report, settings and notes agree on a size taken from the origina
     ]) {
         expect(notes).toContain(text);
     }
+});
+
+test.each([
+    [{ flipH: true }, ['Flipped|Yes', 'Inverted|No', 'Border|None']],
+    [{ invert: true, border: true }, ['Flipped|No', 'Inverted|Yes', 'Border|2 mm at maximum thickness']],
+    [
+        { brightness: -0.1, contrast: 1.2, gamma: 1.3, minThkMm: 1, maxThkMm: 4, shape: 'arc90' },
+        [
+            'Tone|Brightness -0.1, contrast 1.2, gamma 1.3',
+            'Thickness|1–4 mm, light to dark',
+            'Shape|90° arc, back radius 63.66 mm',
+        ],
+    ],
+    [
+        { widthMm: 133 },
+        ['Height|99.75 mm', 'Bounding box|133 × 99.75 × 3 mm', 'Thickness used|0.8–3 mm', 'Sample spacing|1.047 mm'],
+    ],
+])('with %j, the report and the notes say %j', async (params, rows) => {
+    const { fileOf } = await built({ params });
+    for (const row of rows) {
+        expect(textsIn(await fileOf('pdf')).join('|')).toContain(row);
+        expect(String(await fileOf('notes'))).toContain(row.replace('|', ': '));
+    }
+});
+
+test("the coupon, its table and the settings all have the project's thicknesses", async () => {
+    const { fileOf } = await built({ params: { minThkMm: 1, maxThkMm: 4 } });
+    const table = textsIn(await fileOf('pdf')).join('|');
+    const { couponThicknessMm, params } = JSON.parse(await fileOf('json'));
+    expect([readStl(await fileOf('coupon')).size, params.maxThkMm]).toEqual([[105, 20, 4], 4]);
+    for (let step = 0; step <= 20; step++) {
+        const thickness = (100 + 15 * step) / 100;
+        expect(table).toContain(`|${step}|${5 * step}–${5 * step + 5}|${thickness}|`);
+        expect(couponThicknessMm[step]).toBe(thickness);
+    }
+});
+
+test("the report's section plot shows the thickness across the picture, against its axis", async () => {
+    const { fileOf } = await built({}, prepared(draw(300, 200, (x) => (x < 100 ? 0 : x < 200 ? 255 : 127.5))));
+    const report = String(await fileOf('pdf'));
+    const points = /<polygon points="([^"]*)/
+        .exec(report)[1]
+        .split(' ')
+        .map((point) => point.split(',').map(Number));
+    const zero = points[0][1];
+    const gridLines = Array.from(report.matchAll(/<line x1="32.4" y1="([\d.]+)"[^>]*#DDDDDD/g), ([, y]) => Number(y));
+    const mmAt = (share) => (zero - points[Math.round(share * points.length)][1]) / (gridLines[0] - gridLines[1]);
+    expect([0.2, 0.5, 0.8].map((share) => mmAt(share).toFixed(1))).toEqual(['3.0', '0.8', '1.9']);
+    expect(points.map(([x]) => x)).toEqual(points.map(([x]) => x).sort((a, b) => a - b));
 });
 
 test.each([
@@ -117,7 +168,7 @@ test("the user's text stays text", async () => {
     expect(JSON.parse(await fileOf('json')).name).toBe(name);
 });
 
-test('the largest build holds under 64 MB of buffers', async () => {
+test('the largest build never holds as much as its STL in memory', async () => {
     v8.setFlagsFromString('--expose-gc');
     const collect = vm.runInNewContext('gc');
     const held = () => {
@@ -128,13 +179,20 @@ test('the largest build holds under 64 MB of buffers', async () => {
     };
     const disk = localFiles(folder);
     const samples = [];
-    const write = (path, content) => disk.write(path, content).finally(() => samples.push(held()));
+    let chunks = 0;
+    // Also while a file is being written, which is when a buffered STL would be held.
+    const sampling = (write) => (chunk) => {
+        if (chunks++ % 8 === 0) samples.push(held());
+        write(chunk);
+    };
+    const write = (path, content) =>
+        disk.write(path, typeof content === 'function' ? (sink) => content(sampling(sink)) : content);
     const { app, id } = await oneProject(newDevice({ files: { ...disk, write } }), prepared(card(2048, 2048)));
     await app.edit(id, { params: { samples: 512 } });
     const before = held();
     samples.length = 0;
     await app.build(id);
     expect(app.project(id).output.files[0].bytes).toBeGreaterThan(26e6);
-    // Less than the STL's own size, so the file is never in memory whole.
+    expect(samples.length).toBeGreaterThan(10);
     expect(Math.max(...samples) - before).toBeLessThan(26e6);
 });

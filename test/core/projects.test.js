@@ -3,14 +3,16 @@ import { Cancelled } from '../../src/utilities/errors';
 import { card } from '../support/pictures';
 import { launch, newDevice, oneProject, pathsIn, pathsOf, prepared } from '../support/store';
 
+const MISSING = 'The built files have gone missing';
+
 async function readyProject() {
     const project = await oneProject();
     await project.app.build(project.id);
     return project;
 }
 
-function expectNoOutput({ app, device, id }) {
-    expect(app.project(id).output).toEqual({ state: 'none', files: [] });
+function expectNoOutput({ app, device, id }, error) {
+    expect(app.project(id).output).toEqual({ state: 'none', files: [], error });
     expect(pathsIn(device)).toEqual(pathsOf(app.projects()));
 }
 
@@ -43,16 +45,17 @@ describe('output', () => {
     });
 
     test.each([
-        ['a missing file', (device, { output }) => device.files.remove(output.files[1].path)],
-        ['a short file', (device, { output }) => device.files.write(output.files[0].path, Uint8Array.of(1))],
+        ['a missing file', (device, { output }) => device.files.remove(output.files[1].path), MISSING],
+        ['a short file', (device, { output }) => device.files.write(output.files[0].path, Uint8Array.of(1)), MISSING],
         [
             'other settings',
             (device, record) => device.storage.set(`project/${record.id}`, JSON.stringify({ ...record, notes: 'x' })),
+            undefined,
         ],
-    ])('Ready with %s shows as None', async (_, damage) => {
+    ])('Ready with %s shows as None', async (_, damage, error) => {
         const { app, device, id } = await readyProject();
         await damage(device, app.project(id));
-        expectNoOutput({ app: await launch(device), device, id });
+        expectNoOutput({ app: await launch(device), device, id }, error);
     });
 
     test('a restart and rebuild gives the same bytes, with or without the caches', async () => {
@@ -61,10 +64,30 @@ describe('output', () => {
         for (const path of pathsIn(device).filter((each) => each.endsWith('.raw')))
             await device.files.write(path, Uint8Array.of(1));
         const again = await launch(device);
+        await again.edit(id, { notes: 'Build it again' });
         await again.build(id);
         expect(stl.equals(await device.files.read(again.project(id).output.files[0].path))).toBe(true);
         expect(await again.thumbnail(again.project(id).photo)).toEqual(thumbnail);
     });
+});
+
+test('building a project whose kit is current touches nothing, whatever then happens', async () => {
+    const { app, device, id } = await readyProject();
+    const [before, paths] = [app.project(id), pathsIn(device)];
+    device.files.capacity = 0;
+    const building = app.build(id);
+    app.cancelBuild(id);
+    await building;
+    expect([app.project(id), pathsIn(device)]).toEqual([before, paths]);
+});
+
+test('Cancel while the finished kit is being recorded leaves no files', async () => {
+    const project = await oneProject();
+    const { app, device, id } = project;
+    const { set } = device.storage;
+    device.storage.set = (key, text) => (text.includes('"ready"') && app.cancelBuild(id), set(key, text));
+    await expect(app.build(id)).rejects.toThrow(Cancelled);
+    expectNoOutput(project);
 });
 
 describe.each(['Mesh', 'STL', 'Coupon', 'PDF', 'ZIP'])('during the %s step', (when) => {
@@ -89,18 +112,29 @@ describe.each(['Mesh', 'STL', 'Coupon', 'PDF', 'ZIP'])('during the %s step', (wh
 
 describe('a full disk', () => {
     test.each([
-        ['seen beforehand', {}],
-        ['met while writing', { freeSpace: async () => null }],
-    ])('%s fails the build and leaves no partial file', async (_, overrides) => {
+        ['seen beforehand', { freeSpace: async () => 2_000_000 }],
+        ['met while writing', { capacity: 2_000_000, freeSpace: async () => null }],
+    ])('%s fails the build, says what it needs and leaves no partial file', async (_, overrides) => {
         const { app, device, id } = await oneProject();
-        Object.assign(device.files, { capacity: 2_000_000 }, overrides);
-        await expect(app.build(id)).rejects.toThrow('Not enough space');
+        Object.assign(device.files, overrides);
+        await expect(app.build(id)).rejects.toMatchObject({
+            message: 'Not enough space',
+            detail: expect.stringContaining('about 8 MB'),
+        });
         expect((await launch(device)).project(id).output).toEqual({
             state: 'failed',
             error: 'Not enough space',
             files: [],
         });
         expect(pathsIn(device)).toEqual(pathsOf(app.projects()));
+    });
+
+    test('an edit that cannot be saved, and is then undone, is no longer an error', async () => {
+        const { app, device, id } = await oneProject();
+        jest.spyOn(device.storage, 'set').mockRejectedValue(new Error('full'));
+        await app.edit(id, { params: { flipH: true } });
+        await app.edit(id, { params: { flipH: false } });
+        expect(app.snapshot().saveErrors[id]).toBeUndefined();
     });
 
     test('an edit that cannot be saved stays, with its error, blocks Build, and saves later', async () => {
@@ -136,6 +170,40 @@ test('a duplicate has its own photo and no output, and outlives its original', a
     expectNoOutput({ app, device, id: copyId });
 });
 
+test('a duplicate carries the notes and every setting', async () => {
+    const { app, id } = await oneProject();
+    await app.edit(id, { notes: 'For the hall', params: { shape: 'arc60', gamma: 2 } });
+    const { notes, params } = app.project(id);
+    expect(app.project(await app.duplicate(id))).toMatchObject({ notes, params });
+});
+
+test.each([
+    ['Lake', ['Lake copy', 'Lake copy 2', 'Lake copy 3']],
+    ['W'.repeat(60), [`${'W'.repeat(55)} copy`, `${'W'.repeat(53)} copy 2`, `${'W'.repeat(53)} copy 3`]],
+])('copies of %s, and of a copy, can be told apart', async (name, expected) => {
+    const { app, id } = await oneProject();
+    await app.edit(id, { name });
+    const first = await app.duplicate(id);
+    const ids = [first, await app.duplicate(id), await app.duplicate(first)];
+    expect(ids.map((each) => app.project(each).name)).toEqual(expected);
+});
+
+test('the list has the project that was changed last on top, also after a relaunch', async () => {
+    const later = () => jest.setSystemTime(Date.now() + 1000);
+    jest.useFakeTimers({ doNotFake: ['setTimeout'] });
+    const { app, device, id } = await oneProject();
+    for (const name of ['Second', 'Third']) {
+        later();
+        await app.create(prepared(), { name });
+    }
+    later();
+    await app.edit(id, { notes: 'Changed' });
+    jest.useRealTimers();
+    for (const each of [app, await launch(device)]) {
+        expect(each.projects().map(({ name }) => name)).toEqual(['First', 'Third', 'Second']);
+    }
+});
+
 test('no rush of additions makes a thirteenth project', async () => {
     const { app, device, id } = await oneProject();
     const additions = Array.from({ length: 16 }, (_, i) =>
@@ -159,6 +227,7 @@ test("a second tab leaves the first one's build running, and its edit then stops
     await first.build(id);
     expect(first.project(id).output.state).toBe('ready');
 
+    await first.edit(id, { notes: 'Build it again' });
     device.pdf.render = async (pages) =>
         (await launch(device, locks)).edit(id, { notes: 'Changed' }).then(() => render(pages));
     await expect(first.build(id)).rejects.toThrow(Cancelled);
