@@ -5,12 +5,15 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import TapShield from './src/components/common/TapShield';
 import ProjectsProvider from './src/components/projects/ProjectsProvider';
 import withProject from './src/components/projects/withProject';
 import About from './src/screens/About';
+import Crashed from './src/screens/Crashed';
 import Details from './src/screens/Details';
 import Editor from './src/screens/Editor';
 import Files from './src/screens/Files';
@@ -37,18 +40,23 @@ export default function App() {
     return (
         <GestureHandlerRootView>
             <SafeAreaProvider>
-                <ActionSheetProvider>
-                    <ProjectsProvider>
-                        <NavigationContainer documentTitle={{ enabled: false }}>
-                            <StatusBar style="light" />
-                            <Stack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
-                                {Object.entries(SCREENS).map(([name, screen]) => (
-                                    <Stack.Screen key={name} name={name} component={screen} />
-                                ))}
-                            </Stack.Navigator>
-                        </NavigationContainer>
-                    </ProjectsProvider>
-                </ActionSheetProvider>
+                <ProjectsProvider>
+                    <ErrorBoundary FallbackComponent={Crashed}>
+                        <ActionSheetProvider>
+                            <NavigationContainer documentTitle={{ enabled: false }}>
+                                <StatusBar style="light" />
+                                <Stack.Navigator
+                                    screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+                                >
+                                    {Object.entries(SCREENS).map(([name, screen]) => (
+                                        <Stack.Screen key={name} name={name} component={screen} />
+                                    ))}
+                                </Stack.Navigator>
+                            </NavigationContainer>
+                        </ActionSheetProvider>
+                    </ErrorBoundary>
+                </ProjectsProvider>
+                <TapShield />
             </SafeAreaProvider>
         </GestureHandlerRootView>
     );

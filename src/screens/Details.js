@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import Button from '../components/common/Button';
@@ -10,7 +10,7 @@ import FormScroll from '../components/common/FormScroll';
 import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
 import useAction from '../components/common/useAction';
-import useSavedForm from '../components/common/useSavedForm';
+import useEntryForm from '../components/common/useEntryForm';
 import DeleteDialog from '../components/projects/DeleteDialog';
 import ImportSheet from '../components/projects/ImportSheet';
 import { useProjects, useStore } from '../components/projects/ProjectsProvider';
@@ -25,27 +25,37 @@ export default function Details({ project, navigation }) {
     const { id, photo } = project;
     const store = useStore();
     const atLimit = useProjects(isFull);
-    const { control, isValid } = useSavedForm(project, TEXT_PARSERS);
-    const [{ replacing, deleting, leaving }, setDialog] = useState({});
+    const save = useCallback((changes) => store.edit(id, changes), [store, id]);
+    const { form, inError } = useEntryForm(project, TEXT_PARSERS, save);
+    const [{ replacing, deleting, asking }, setDialog] = useState({});
     const duplicating = useAction();
 
-    usePreventRemove(!isValid && !deleting, ({ data }) => setDialog({ leaving: data.action }));
-
     const close = () => setDialog({});
+    /** Whatever leads away from this screen asks first, if that would drop a field's text. */
+    const askFirst = (verb, act) => (inError.length > 0 ? setDialog({ asking: { verb, act } }) : act());
+    function dropTextAndAct() {
+        inError.forEach((name) => form.revert(name, project[name]));
+        close();
+        asking.act();
+    }
+    usePreventRemove(inError.length > 0 && !deleting, ({ data }) =>
+        askFirst('Leave', () => navigation.dispatch(data.action)),
+    );
+
     const duplicate = () => duplicating.run(() => store.duplicate(id).then(() => navigation.popToTop()));
-    const fieldFor = (name) => ({
-        control,
-        name,
-        read: TEXT_PARSERS[name],
-        onValue: (value) => store.edit(id, { [name]: value }),
-    });
+    const replace = () => setDialog({ replacing: true });
 
     return (
-        <Screen title="Project details">
-            <FormScroll contentStyle={shared.page}>
-                <SaveNotice id={id} />
-                <Field label="Name" returnKeyType="done" {...fieldFor('name')} />
-                <Field label="Notes" multiline {...fieldFor('notes')} />
+        <Screen
+            title="Project details"
+            footer={
+                duplicating.error && <Notice {...explain(duplicating.error, 'The project could not be duplicated')} />
+            }
+        >
+            <FormScroll style={shared.fill} contentStyle={shared.page}>
+                <SaveNotice project={project} />
+                <Field form={form} name="name" label="Name" />
+                <Field form={form} name="notes" label="Notes" multiline />
                 <AppText kind="small">
                     Changes save by themselves. The kit carries both, so changing either clears its files.
                 </AppText>
@@ -56,10 +66,14 @@ export default function Details({ project, navigation }) {
                         <AppText kind="small">{`Working copy: ${photo.widthPx} × ${photo.heightPx} px`}</AppText>
                     </View>
                 </View>
-                <Button quiet label="Replace photo" onPress={() => setDialog({ replacing: true })} />
-                <Button quiet label="Duplicate" disabled={atLimit || duplicating.busy} onPress={duplicate} />
+                <Button quiet label="Replace photo" onPress={() => askFirst('Continue', replace)} />
+                <Button
+                    quiet
+                    label="Duplicate"
+                    disabled={atLimit || duplicating.busy}
+                    onPress={() => askFirst('Continue', duplicate)}
+                />
                 {atLimit && <Notice {...LIMIT_NOTICE} />}
-                {duplicating.error && <Notice {...explain(duplicating.error, 'The project could not be duplicated')} />}
                 <Button label="Delete" onPress={() => setDialog({ deleting: true })} />
             </FormScroll>
             {replacing && (
@@ -73,14 +87,11 @@ export default function Details({ project, navigation }) {
                 />
             )}
             {deleting && <DeleteDialog project={project} onDeleted={() => navigation.popToTop()} onCancel={close} />}
-            {leaving && (
+            {asking && (
                 <ConfirmDialog
-                    title="Leave without saving?"
-                    confirmLabel="Leave"
-                    onConfirm={() => {
-                        close();
-                        navigation.dispatch(leaving);
-                    }}
+                    title={`${asking.verb} without saving?`}
+                    confirmLabel={asking.verb}
+                    onConfirm={dropTextAndAct}
                     onCancel={close}
                 >
                     <AppText>A field has an error, so it keeps the text that was last saved.</AppText>

@@ -1,14 +1,17 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
+import AppText from '../components/common/AppText';
 import Button from '../components/common/Button';
 import ButtonRow from '../components/common/ButtonRow';
 import Screen from '../components/common/Screen';
 import useAction from '../components/common/useAction';
 import BuildDialog from '../components/editor/BuildDialog';
-import SampleSettings from '../components/editor/SampleSettings';
 import EditorLayout from '../components/editor/EditorLayout';
 import EditorPreview from '../components/editor/EditorPreview';
+import FitHeightDialog from '../components/editor/FitHeightDialog';
+import { obstacleToBuild } from '../components/editor/obstacleToBuild';
+import SampleSettings from '../components/editor/SampleSettings';
 import SizeSettings from '../components/editor/SizeSettings';
 import ThicknessSettings from '../components/editor/ThicknessSettings';
 import ToneSettings from '../components/editor/ToneSettings';
@@ -16,18 +19,21 @@ import useParamsForm from '../components/editor/useParamsForm';
 import ImportSheet from '../components/projects/ImportSheet';
 import { useStore } from '../components/projects/ProjectsProvider';
 import SaveNotice from '../components/projects/SaveNotice';
-import { exportSize, heightFits } from '../engine/sizing';
+import { exportSize } from '../engine/sizing';
 
 export default function Editor({ project, navigation }) {
-    const { id, photo, params } = project;
+    const { id, photo, output } = project;
     const store = useStore();
-    const { form, isValid, typedWidth } = useParamsForm(project);
-    const [replacing, setReplacing] = useState(false);
+    const { form, values: params, inError } = useParamsForm(project);
+    const [{ replacing, fitting }, setDialog] = useState({});
     const [step, setStep] = useState();
     const building = useAction();
-    const size = typedWidth && exportSize(photo, { ...params, widthMm: typedWidth });
-    const canBuild = isValid && size && heightFits(size.heightMm);
+    // A refused width has no size, so nothing on the screen states one.
+    const size = inError.includes('widthMm') ? null : exportSize(photo, params);
+    const obstacle = obstacleToBuild(photo, size, inError);
+    const settings = { form, photo, params, size };
 
+    const close = () => setDialog({});
     const go = (screen) => () => navigation.navigate(screen, { id });
     const build = () =>
         building.run(async () => {
@@ -39,38 +45,40 @@ export default function Editor({ project, navigation }) {
 
     const footer = (
         <>
-            <SaveNotice id={id} />
+            <SaveNotice project={project} />
+            {obstacle && (
+                <AppText kind="error" style={styles.obstacle}>
+                    {obstacle}
+                </AppText>
+            )}
             <ButtonRow>
                 <Button quiet label="Inspect" onPress={go('Inspector')} />
                 <Button quiet label="Files" onPress={go('Files')} />
                 <Button quiet label="Notes" onPress={go('Details')} />
-                <Button label="Build" disabled={!canBuild} onPress={build} />
+                <Button label="Build" disabled={Boolean(obstacle)} onPress={build} />
             </ButtonRow>
         </>
     );
 
     return (
         <Screen title={project.name} action={{ icon: 'info', label: 'About', onPress: go('About') }} footer={footer}>
-            <EditorLayout preview={<EditorPreview project={project} size={size} />}>
+            <EditorLayout preview={<EditorPreview photo={photo} params={params} hidesWidth={!size} />}>
                 <>
                     <SizeSettings
-                        form={form}
-                        photo={photo}
-                        params={params}
-                        size={size}
-                        onReplace={() => setReplacing(true)}
+                        {...settings}
+                        onFit={() => setDialog({ fitting: true })}
+                        onReplace={() => setDialog({ replacing: true })}
                     />
-                    <ThicknessSettings form={form} params={params} />
+                    <ThicknessSettings {...settings} />
                 </>
                 <>
-                    <ToneSettings form={form} params={params} />
-                    <SampleSettings form={form} photo={photo} params={params} />
+                    <ToneSettings {...settings} />
+                    <SampleSettings {...settings} />
                 </>
             </EditorLayout>
-            {replacing && (
-                <ImportSheet replaceId={id} onDone={() => setReplacing(false)} onCancel={() => setReplacing(false)} />
-            )}
-            {(building.busy || building.error) && (
+            {replacing && <ImportSheet replaceId={id} onDone={close} onCancel={close} />}
+            {fitting && <FitHeightDialog photo={photo} onWidth={(mm) => form.set('widthMm', mm)} onClose={close} />}
+            {((building.busy && output.state !== 'ready') || building.error) && (
                 <BuildDialog
                     step={step}
                     error={building.error}
@@ -81,3 +89,7 @@ export default function Editor({ project, navigation }) {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    obstacle: { textAlign: 'right' },
+});

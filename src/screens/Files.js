@@ -3,14 +3,17 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Button from '../components/common/Button';
 import AppText from '../components/common/AppText';
+import ButtonRow from '../components/common/ButtonRow';
 import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
 import FileRow from '../components/files/FileRow';
 import useShare from '../components/files/useShare';
 import { useStore } from '../components/projects/ProjectsProvider';
+import { whyNoFiles } from '../projects/builds';
 import { shared } from '../styles/theme';
 
-export default function Files({ project: { id, output }, navigation }) {
+export default function Files({ project, navigation }) {
+    const { id, output } = project;
     const store = useStore();
     const { shareOn, problem } = useShare(id);
     const zip = output.files.find(({ kind }) => kind === 'zip');
@@ -24,7 +27,7 @@ export default function Files({ project: { id, output }, navigation }) {
         return (
             <Screen title="Files">
                 <View style={shared.centred}>
-                    {output.error && <Notice title={output.error} detail="The last build made no files." />}
+                    {output.error && <Notice title={output.error} detail={whyNoFiles(project)} />}
                     <AppText kind="heading">Build to create files</AppText>
                     <Button quiet label="Go to the Editor" onPress={() => navigation.goBack()} />
                 </View>
@@ -35,7 +38,10 @@ export default function Files({ project: { id, output }, navigation }) {
     const footer = (
         <>
             {problem && <Notice {...problem} />}
-            <Button label="Share ZIP" onPress={shareOn(zip)} />
+            <ButtonRow>
+                <Button quiet label="Printing notes" onPress={() => navigation.navigate('About')} />
+                <Button label="Share ZIP" onPress={shareOn(zip)} />
+            </ButtonRow>
         </>
     );
     return (

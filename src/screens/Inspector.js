@@ -1,23 +1,27 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Button from '../components/common/Button';
 import ButtonRow from '../components/common/ButtonRow';
+import Fact from '../components/common/Fact';
 import Screen from '../components/common/Screen';
 import Segmented from '../components/common/Segmented';
 import useLayout from '../components/common/useLayout';
 import ModelPanel from '../components/model/ModelPanel';
 import ModelView, { MODES } from '../components/model/ModelView';
-import usePreview from '../components/model/usePreview';
+import SizeProblem from '../components/model/SizeProblem';
+import useExportBox from '../components/model/useExportBox';
 import useModelRotation, { VIEWPOINTS } from '../components/model/useModelRotation';
+import usePreview from '../components/model/usePreview';
 import { shared } from '../styles/theme';
 
 const MODE_OPTIONS = MODES.map((mode) => [mode, mode]);
 
 export default function Inspector({ project }) {
-    const { isTablet } = useLayout();
+    const { isTablet, isSideways } = useLayout();
     const [mode, setMode] = useState('Solid');
     const preview = usePreview(project);
+    const exportBox = useExportBox(project);
     const rotation = useModelRotation();
 
     function look(viewpoint) {
@@ -25,8 +29,10 @@ export default function Inspector({ project }) {
         rotation.snapTo(viewpoint);
     }
 
-    const footer = (
+    const controls = (
         <>
+            <SizeProblem photo={project.photo} widthMm={project.params.widthMm} />
+            {!isTablet && <Fact testID="export-box" {...exportBox} />}
             <ButtonRow>
                 {Object.keys(VIEWPOINTS).map((viewpoint) => (
                     <Button key={viewpoint} quiet label={viewpoint} onPress={() => look(viewpoint)} />
@@ -37,7 +43,7 @@ export default function Inspector({ project }) {
     );
 
     return (
-        <Screen title="Inspector" footer={footer}>
+        <Screen title="Inspector" footer={!isSideways && controls}>
             <View style={styles.across}>
                 <View style={shared.fill}>
                     <ModelView mode={mode} preview={preview} rotation={rotation} />
@@ -45,7 +51,12 @@ export default function Inspector({ project }) {
                         <ModelView mode="Section" preview={preview} style={styles.section} />
                     )}
                 </View>
-                {isTablet && <ModelPanel project={project} preview={preview} />}
+                {isTablet && <ModelPanel project={project} preview={preview} exportBox={exportBox} />}
+                {isSideways && (
+                    <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+                        {controls}
+                    </ScrollView>
+                )}
             </View>
         </Screen>
     );
@@ -53,5 +64,7 @@ export default function Inspector({ project }) {
 
 const styles = StyleSheet.create({
     across: { flex: 1, flexDirection: 'row' },
+    side: { flexGrow: 0, width: 250 },
+    sideContent: { flexGrow: 1, gap: 8, justifyContent: 'center', padding: 8 },
     section: { flex: 0.42 },
 });

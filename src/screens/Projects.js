@@ -1,13 +1,15 @@
-import { useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import Button from '../components/common/Button';
 import AppText from '../components/common/AppText';
-import IconButton from '../components/common/IconButton';
+import ButtonRow from '../components/common/ButtonRow';
 import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
 import Spinner from '../components/common/Spinner';
 import useAction from '../components/common/useAction';
+import AddButton from '../components/projects/AddButton';
 import DeleteDialog from '../components/projects/DeleteDialog';
 import EmptyList from '../components/projects/EmptyList';
 import ImportSheet from '../components/projects/ImportSheet';
@@ -25,12 +27,20 @@ import { explain } from '../utilities/errors';
 export default function Projects({ navigation }) {
     const store = useStore();
     const snapshot = useProjects((whole) => whole);
-    const { projects, unreadable } = snapshot;
+    const { projects, unreadableIds, saveErrors } = snapshot;
     const [{ importing, renaming, deleting }, setDialog] = useState({});
-    const duplicating = useAction();
     const launch = useLaunch((parked) => setDialog({ importing: parked }));
     const taken = projectCount(snapshot);
     const atLimit = isFull(snapshot);
+    const duplicating = useAction(`${taken} ${useIsFocused()}`);
+
+    // Whatever is new arrives at the top: a notice, a copy, or the project that was changed last.
+    const list = useRef();
+    const newestId = projects[0]?.id;
+    const error = duplicating.error ?? Object.values(saveErrors).find(Boolean);
+    useEffect(() => {
+        list.current?.scrollTo({ y: 0 });
+    }, [newestId, error]);
 
     const close = () => setDialog({});
     const addProject = () => setDialog({ importing: {} });
@@ -48,26 +58,30 @@ export default function Projects({ navigation }) {
     const retry = <Button label="Try again" onPress={launch.retry} />;
     return (
         <Screen title="Projects" action={{ icon: 'info', label: 'About', onPress: () => navigation.navigate('About') }}>
-            <ScrollView contentContainerStyle={[shared.page, styles.list]}>
+            <ScrollView ref={list} contentContainerStyle={[shared.page, styles.list]}>
                 {launch.error && <Notice {...explain(launch.error, 'Your projects could not be read')}>{retry}</Notice>}
                 {!launch.error && !launch.loaded && <Spinner label="Loading projects" />}
                 {launch.loaded && (
                     <>
                         <AppText kind="strong" style={styles.tally}>{`${taken}/${PROJECT_LIMIT}`}</AppText>
                         {atLimit && <Notice {...LIMIT_NOTICE} />}
-                        {unreadable > 0 && (
+                        {unreadableIds.map((id) => (
                             <Notice
-                                title={`${unreadable} of your projects could not be opened`}
-                                detail="Nothing was deleted. A newer version of this app may be needed."
+                                key={id}
+                                title="A project could not be opened"
+                                detail="It still holds a place. A newer version of this app may be needed."
                             >
-                                {retry}
+                                <ButtonRow>
+                                    <Button quiet label="Delete" onPress={() => setDialog({ deleting: { id } })} />
+                                    {retry}
+                                </ButtonRow>
                             </Notice>
-                        )}
+                        ))}
                         {duplicating.error && (
                             <Notice {...explain(duplicating.error, 'The project could not be duplicated')} />
                         )}
-                        {projects.map(({ id }) => (
-                            <SaveNotice key={id} id={id} />
+                        {projects.map((project) => (
+                            <SaveNotice key={project.id} project={project} />
                         ))}
                         {projects.map((project) => (
                             <ProjectCard
@@ -81,17 +95,7 @@ export default function Projects({ navigation }) {
                     </>
                 )}
             </ScrollView>
-            {launch.loaded && taken > 0 && (
-                <IconButton
-                    icon="add"
-                    label="New project"
-                    size={34}
-                    colour={palette.white}
-                    disabled={atLimit}
-                    style={styles.add}
-                    onPress={addProject}
-                />
-            )}
+            {launch.loaded && taken > 0 && <AddButton atLimit={atLimit} onPress={addProject} />}
             {importing && <ImportSheet {...importing} onDone={open} onCancel={close} />}
             {renaming && <RenameDialog project={renaming} onClose={close} />}
             {deleting && <DeleteDialog project={deleting} onDeleted={close} onCancel={close} />}
@@ -102,14 +106,4 @@ export default function Projects({ navigation }) {
 const styles = StyleSheet.create({
     list: { flexGrow: 1, gap: 10, paddingBottom: 104 },
     tally: { color: palette.slate, textAlign: 'right' },
-    add: {
-        backgroundColor: palette.raspberry,
-        borderRadius: 35,
-        bottom: 20,
-        boxShadow: '0 4px 8px rgba(0, 0, 0, 0.25)',
-        height: 70,
-        position: 'absolute',
-        right: 20,
-        width: 70,
-    },
 });

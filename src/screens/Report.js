@@ -32,7 +32,7 @@ export default function Report({ project }) {
                         <Button label="Share" onPress={shareOn(file)} />
                     </Notice>
                 ) : (
-                    <Notice title="Build to create files" />
+                    <Notice title={project.output.error ?? 'Build to create files'} />
                 )}
             </View>
         );

@@ -63,6 +63,16 @@ export function drive(page) {
             await app.choose(file, from);
             await app.button('Build').waitFor();
         },
+        /** From the list back to the list, which then has `count` small projects. */
+        async createMany(count, name = 'A') {
+            await app.create(cardFile(40, 30, `${name}.png`));
+            await app.tap('Back');
+            for (let made = 2; made <= count; made++) {
+                await app.tap(`Menu for ${name}`);
+                await app.chooseInMenu('Duplicate');
+                await app.text(`${made}/12`).waitFor();
+            }
+        },
         async download(name) {
             const [download] = await Promise.all([page.waitForEvent('download'), app.tap(name)]);
             return { name: download.suggestedFilename(), bytes: fs.readFileSync(await download.path()) };

@@ -3,13 +3,15 @@ import ButtonRow from './ButtonRow';
 import Dialog from './Dialog';
 
 export default function ConfirmDialog({ title, confirmLabel, onConfirm, onCancel, children }) {
+    const buttons = (
+        <ButtonRow>
+            <Button quiet label="Cancel" onPress={onCancel} />
+            <Button label={confirmLabel} onPress={onConfirm} />
+        </ButtonRow>
+    );
     return (
-        <Dialog title={title} onDismiss={onCancel}>
+        <Dialog title={title} buttons={buttons} onDismiss={onCancel}>
             {children}
-            <ButtonRow>
-                <Button quiet label="Cancel" onPress={onCancel} />
-                <Button label={confirmLabel} onPress={onConfirm} />
-            </ButtonRow>
         </Dialog>
     );
 }

@@ -1,21 +1,53 @@
-import { useRef } from 'react';
-import { Controller } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
+import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { fonts, palette, shared, TOUCH } from '../../styles/theme';
 import AppText from './AppText';
-import { useReportFocus } from './FormScroll';
+import { useKeepInView } from './FormScroll';
+import { focusedField } from './useKeyboardSqueeze';
+import useLayout from './useLayout';
 
 /**
- * A labelled text field of a form, with its error beneath. `read` turns text into { value } or { error }, and
- * `onValue` hears of every value that reads. A `compact` field sits beside its label.
+ * A labelled text field, with its error beneath. `form` is from useEntryForm, or just a `control` and `parsers` where
+ * a button does the saving. A `compact` field sits beside its label. A `multiline` one saves as it is typed.
  */
-export default function Field({ control, name, label, hint, unit, compact, read, onValue, ...inputProps }) {
+export default function Field({ form, name, label, hint, unit, compact, multiline, ...inputProps }) {
     const box = useRef();
-    const reportFocus = useReportFocus();
+    const keepInView = useKeepInView();
+    const { isSideways } = useLayout();
+    const rules = { validate: (text) => form.parsers[name](text).error };
+    const { field, fieldState } = useController({ control: form.control, name, rules });
 
-    const render = ({ field, fieldState: { error } }) => (
-        <View ref={box} collapsable={false} style={styles.stack}>
+    // A field that goes while it has the focus is never blurred.
+    useEffect(() => {
+        const view = box.current;
+        return () => focusedField.get() === view && focusedField.set(null);
+    }, []);
+
+    function setFocus(view) {
+        focusedField.set(view);
+        keepInView(view);
+    }
+
+    function type(text) {
+        field.onChange(text);
+        form.enter?.(name);
+        if (multiline) form.end();
+    }
+
+    function leave() {
+        if (focusedField.get() === box.current) setFocus(null);
+        form.end?.();
+    }
+
+    return (
+        <View
+            ref={box}
+            collapsable={false}
+            style={styles.stack}
+            onLayout={() => focusedField.get() === box.current && keepInView(box.current)}
+        >
             <View style={compact ? shared.row : styles.stack}>
                 <View style={compact && shared.fill}>
                     <AppText>{unit ? `${label} (${unit})` : label}</AppText>
@@ -23,35 +55,32 @@ export default function Field({ control, name, label, hint, unit, compact, read,
                 </View>
                 <TextInput
                     aria-label={unit ? `${label} in ${unit}` : label}
-                    aria-invalid={Boolean(error)}
+                    aria-invalid={fieldState.invalid}
                     value={field.value}
+                    multiline={multiline}
+                    returnKeyType={multiline ? undefined : 'done'}
+                    // Held sideways, Android would otherwise cover the field and its error with an editor of its own.
+                    disableFullscreenUI
                     maxFontSizeMultiplier={compact ? 1.6 : undefined}
                     style={[
                         styles.input,
                         compact && styles.compact,
-                        inputProps.multiline && styles.tall,
-                        error && styles.invalid,
+                        multiline && [styles.tall, isSideways && styles.lessTall],
+                        fieldState.invalid && styles.invalid,
                     ]}
-                    onFocus={() => reportFocus(box.current)}
-                    onBlur={() => reportFocus(null)}
-                    onChangeText={(text) => {
-                        field.onChange(text);
-                        const result = read(text);
-                        if (!result.error) onValue?.(result.value);
-                    }}
+                    onFocus={() => setFocus(box.current)}
+                    onChangeText={type}
+                    onSubmitEditing={form.end}
+                    onBlur={leave}
                     {...inputProps}
                 />
             </View>
-            {error && (
+            {fieldState.error && (
                 <AppText kind="error" role="alert" aria-live="polite">
-                    {error.message}
+                    {fieldState.error.message}
                 </AppText>
             )}
         </View>
-    );
-
-    return (
-        <Controller control={control} name={name} rules={{ validate: (text) => read(text).error }} render={render} />
     );
 }
 
@@ -70,5 +99,6 @@ const styles = StyleSheet.create({
     },
     compact: { fontFamily: fonts.bold, textAlign: 'right', width: 96 },
     tall: { height: 140, textAlignVertical: 'top' },
+    lessTall: { height: 70 },
     invalid: { borderColor: palette.deepRaspberry },
 });

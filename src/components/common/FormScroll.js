@@ -1,40 +1,46 @@
 import { createContext, useCallback, useContext, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { shared } from '../../styles/theme';
+const GAP = 4;
 
-const FocusContext = createContext(() => {});
+const RevealContext = createContext(null);
 
-/** A field calls the returned function with its view when it gains focus, and with null when it loses it. */
-export const useReportFocus = () => useContext(FocusContext);
+/** A field calls the returned function with its view while it has the focus, and with null when it loses it. */
+export const useKeepInView = () => useContext(RevealContext);
 
-/** Scrolls the focused field back into view when the keyboard takes part of the room. */
-export default function FormScroll({ contentStyle, children }) {
+/** Keeps the focused field and its error in view, also when the keyboard takes part of the room. */
+export default function FormScroll({ style, contentStyle, children }) {
     const scroll = useRef();
     const content = useRef();
-    const focused = useRef();
-    const scrolled = useRef(0);
-    const reportFocus = useCallback((field) => (focused.current = field), []);
+    const field = useRef();
+    const shown = useRef({ top: 0, height: Infinity });
 
-    function reveal({ nativeEvent }) {
-        const room = nativeEvent.layout.height;
-        focused.current?.measureLayout(content.current, (_x, y, _width, height) => {
-            const hidden = y < scrolled.current || y + height > scrolled.current + room;
-            if (hidden) scroll.current.scrollTo({ y: y - 8 });
+    const keepInView = useCallback((view) => {
+        field.current = view;
+        view?.measureLayout(content.current, (_x, y, _width, height) => {
+            const { top, height: room } = shown.current;
+            // The least move that shows it. If it is too tall, its foot has the error.
+            const target = Math.max(y + height + GAP - room, Math.min(top, y - GAP));
+            if (target !== top) scroll.current?.scrollTo({ y: target, animated: false });
         });
+    }, []);
+
+    function onLayout({ nativeEvent }) {
+        shown.current.height = nativeEvent.layout.height;
+        keepInView(field.current);
     }
 
     return (
         <ScrollView
             ref={scroll}
-            style={shared.fill}
+            style={style}
             keyboardShouldPersistTaps="handled"
-            scrollEventThrottle={100}
-            onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
-            onLayout={reveal}
+            scrollEventThrottle={16}
+            onScroll={({ nativeEvent }) => (shown.current.top = nativeEvent.contentOffset.y)}
+            onLayout={onLayout}
         >
             <View ref={content} collapsable={false} style={contentStyle}>
-                <FocusContext value={reportFocus}>{children}</FocusContext>
+                <RevealContext value={keepInView}>{children}</RevealContext>
             </View>
         </ScrollView>
     );

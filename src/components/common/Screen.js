@@ -3,20 +3,27 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { palette, shared } from '../../styles/theme';
 import TopBar from './TopBar';
+import useKeyboardSqueeze from './useKeyboardSqueeze';
 
-/** The top bar, the content and an optional footer, all clear of the system's bars and the keyboard. */
+/**
+ * The top bar, the content and an optional footer, all clear of the system's bars and the keyboard. The bar and the
+ * footer make way while the keyboard leaves too little room.
+ */
 export default function Screen({ title, action, footer, children }) {
+    const { isSqueezed, onLayout } = useKeyboardSqueeze();
     return (
         <KeyboardAvoidingView behavior="padding" style={styles.ground}>
-            <TopBar title={title} action={action} />
-            <SafeAreaView edges={['bottom', 'left', 'right']} style={shared.fill}>
-                <View style={shared.fill}>{children}</View>
-                {footer && (
-                    <View style={styles.footer}>
-                        <View style={[shared.page, styles.footerContent]}>{footer}</View>
-                    </View>
-                )}
-            </SafeAreaView>
+            <View testID="screen" style={shared.fill} onLayout={onLayout}>
+                {!isSqueezed && <TopBar title={title} action={action} />}
+                <SafeAreaView edges={[isSqueezed ? 'top' : 'bottom', 'left', 'right']} style={shared.fill}>
+                    <View style={shared.fill}>{children}</View>
+                    {footer && !isSqueezed && (
+                        <View style={styles.footer}>
+                            <View style={[shared.page, styles.footerContent]}>{footer}</View>
+                        </View>
+                    )}
+                </SafeAreaView>
+            </View>
         </KeyboardAvoidingView>
     );
 }

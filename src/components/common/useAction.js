@@ -1,9 +1,9 @@
 import { useRef, useState } from 'react';
 
-import { Cancelled } from '../../utilities/errors';
+import { Cancelled, logHidden } from '../../utilities/errors';
 
-/** Runs one piece of async work at a time, so a double tap counts once, and keeps its error. */
-export default function useAction() {
+/** Runs one piece of async work at a time, and keeps its error until the next, or until `circumstances` change. */
+export default function useAction(circumstances) {
     const running = useRef(false);
     const [state, setState] = useState({ busy: false });
 
@@ -15,11 +15,14 @@ export default function useAction() {
             await work();
             setState({ busy: false });
         } catch (error) {
-            setState({ busy: false, error: error instanceof Cancelled ? undefined : error });
+            const isFailure = !(error instanceof Cancelled);
+            if (isFailure) logHidden(error.cause ?? error);
+            setState({ busy: false, error: isFailure ? error : undefined, circumstances });
         } finally {
             running.current = false;
         }
     }
 
-    return { ...state, run, clear: () => setState({ busy: running.current }) };
+    if (state.error && state.circumstances !== circumstances) setState({ busy: false });
+    return { busy: state.busy, error: state.error, run, clear: () => setState({ busy: running.current }) };
 }

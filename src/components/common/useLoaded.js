@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { logHidden } from '../../utilities/errors';
+
 /** { value } or { error } from `load`, which runs again whenever `key` changes. Both are unset while it runs. */
 export default function useLoaded(key, load) {
     const [result, setResult] = useState({});
@@ -9,7 +11,10 @@ export default function useLoaded(key, load) {
         let wanted = true;
         start().then(
             (value) => wanted && setResult({ key, value }),
-            (error) => wanted && setResult({ key, error }),
+            (error) => {
+                logHidden(error.cause ?? error);
+                if (wanted) setResult({ key, error });
+            },
         );
         return () => {
             wanted = false;

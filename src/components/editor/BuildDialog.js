@@ -10,33 +10,35 @@ import Icon from '../common/Icon';
 import Notice from '../common/Notice';
 
 export default function BuildDialog({ step, error, onCancel, onClose }) {
-    const current = BUILD_STEPS.indexOf(step);
+    const stepNow = BUILD_STEPS.indexOf(step);
     if (error) {
         return (
-            <Dialog title="No files were made" onDismiss={onClose}>
+            <Dialog
+                title="No files were made"
+                buttons={<Button quiet label="Close" onPress={onClose} />}
+                onDismiss={onClose}
+            >
                 <Notice {...explain(error, 'Build failed')} />
-                <Button quiet label="Close" onPress={onClose} />
             </Dialog>
         );
     }
     return (
-        <Dialog title="Building" onDismiss={onCancel}>
+        <Dialog title="Building" buttons={<Button quiet label="Cancel" onPress={onCancel} />} onDismiss={onCancel}>
             {BUILD_STEPS.map((name, i) => (
                 <View
                     key={name}
                     accessible
-                    aria-label={`${name}: ${i < current ? 'done' : i === current ? 'working' : 'waiting'}`}
+                    aria-label={`${name}: ${i < stepNow ? 'done' : i === stepNow ? 'working' : 'waiting'}`}
                     style={shared.row}
                 >
                     <View style={styles.mark}>
-                        {i < current && <Icon name="done" colour={palette.raspberry} />}
-                        {i === current && <ActivityIndicator aria-label={name} color={palette.raspberry} />}
-                        {i > current && <View style={styles.waiting} />}
+                        {i < stepNow && <Icon name="done" colour={palette.raspberry} />}
+                        {i === stepNow && <ActivityIndicator aria-label={name} color={palette.raspberry} />}
+                        {i > stepNow && <View style={styles.waiting} />}
                     </View>
-                    <AppText kind={i === current ? 'strong' : undefined}>{name}</AppText>
+                    <AppText kind={i === stepNow ? 'strong' : undefined}>{name}</AppText>
                 </View>
             ))}
-            <Button quiet label="Cancel" onPress={onCancel} />
         </Dialog>
     );
 }

@@ -1,29 +1,29 @@
-import { Children, useState } from 'react';
+import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { shared } from '../../styles/theme';
 import FormScroll from '../common/FormScroll';
+import useKeyboardSqueeze from '../common/useKeyboardSqueeze';
 import useLayout from '../common/useLayout';
 
-const LEAST_ROOM_FOR_BOTH = 360;
+const LEAST_ROOM_FOR_BOTH = 300;
 
 /**
  * The preview stays in view while the settings scroll: above them, or beside them on a phone held sideways. It makes
  * way when the keyboard leaves too little room. Each child is a column of settings on a tablet.
  */
 export default function EditorLayout({ preview, children }) {
-    const { isTablet, isWide } = useLayout();
-    const [isCramped, setCramped] = useState(false);
-    const isBeside = isWide && !isTablet;
-    const measure = ({ nativeEvent: { layout } }) =>
-        layout.height > 0 && setCramped(layout.height < LEAST_ROOM_FOR_BOTH);
+    const { isTablet, isWide, isSideways } = useLayout();
+    const { isSqueezed, onLayout } = useKeyboardSqueeze(LEAST_ROOM_FOR_BOTH);
 
     return (
-        <View style={[shared.fill, isBeside && styles.across]} onLayout={measure}>
-            <View style={[isTablet && !isWide ? shared.fill : styles.lesser, isCramped && !isBeside && styles.hidden]}>
+        <View style={[shared.fill, isSideways && styles.across]} onLayout={onLayout}>
+            <View
+                style={[isTablet && !isWide ? shared.fill : styles.lesser, isSqueezed && !isSideways && styles.hidden]}
+            >
                 {preview}
             </View>
-            <FormScroll contentStyle={[styles.settings, isTablet && styles.across]}>
+            <FormScroll style={shared.fill} contentStyle={[styles.settings, isTablet && styles.across]}>
                 {Children.map(children, (column) => (
                     <View style={[styles.column, isTablet && shared.fill]}>{column}</View>
                 ))}

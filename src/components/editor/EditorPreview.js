@@ -6,18 +6,18 @@ import ModelView from '../model/ModelView';
 import usePreview from '../model/usePreview';
 import useModelRotation from '../model/useModelRotation';
 
-/** The Tone picture, joined on a tablet by the model and the section side by side. `size` marks its edges. */
-export default function EditorPreview({ project, size }) {
+/** The Tone picture, joined on a tablet by the model and the section side by side. */
+export default function EditorPreview({ photo, params, hidesWidth }) {
     const { isTablet, isWide } = useLayout();
-    const preview = usePreview(project);
+    const preview = usePreview({ photo, params });
     const rotation = useModelRotation();
     return (
         <View style={[shared.fill, isWide && styles.across]}>
-            <ModelView mode="Tone" preview={preview} marks={size} />
+            <ModelView mode="Tone" preview={preview} hidesWidth={hidesWidth} />
             {isTablet && (
                 <View style={[styles.across, isWide ? styles.double : shared.fill]}>
                     <ModelView mode="Solid" preview={preview} rotation={rotation} />
-                    <ModelView mode="Section" preview={preview} />
+                    <ModelView mode="Section" preview={preview} hidesWidth={hidesWidth} />
                 </View>
             )}
         </View>

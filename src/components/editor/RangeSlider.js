@@ -1,64 +1,112 @@
-import Slider from '@react-native-community/slider';
+// Built on gesture-handler: the community slider takes a scroll for a drag, and on Android takes touches only on its bar.
+import { useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { palette, TOUCH } from '../../styles/theme';
+import Tappable from '../common/Tappable';
+import { slideGesture } from './slideGesture';
 
-const ARROW_KEYS = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1 };
-// How far from its ends each platform's slider keeps the middle of its thumb.
-const THUMB_INSET = Platform.select({ ios: 14, android: 16, default: 10 });
+const THUMB = 20;
+const STEPS_BY_KEY = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1, Home: -Infinity, End: Infinity };
+const STEPS_BY_ACTION = { decrement: -1, increment: 1 };
+const ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));
 
-/** `band` marks a part of the range, as { min, max }. The slider still reaches all of it. */
-export default function RangeSlider({ label, range, step, band, value, onChange }) {
-    const { min, max, decimals } = range;
-    const change = (to) => onChange(Number(Math.min(max, Math.max(min, to)).toFixed(decimals)) + 0);
+const within = ({ min, max, decimals }, value) => Number(Math.min(max, Math.max(min, value)).toFixed(decimals)) + 0;
+
+function valueAt(x, width, range, step) {
+    const along = ((range.max - range.min) * (x - THUMB / 2)) / (width - THUMB);
+    return within(range, range.min + step * Math.round(along / step));
+}
+
+/** The slider of a form's field. `band` marks a part of the range, as { min, max }. The slider still reaches all of it. */
+export default function RangeSlider({ form, name, label, range, step, band, value }) {
+    const { min, max, unit } = range;
+    const [width, setWidth] = useState(0);
+    const slide = useMemo(
+        () => slideGesture(form, name, (x) => valueAt(x, width, range, step)),
+        [form, name, width, range, step],
+    );
     const share = (length) => `${(100 * length) / (max - min)}%`;
+    const stepBy = (steps) => form.set(name, within(range, value + step * steps));
 
-    // The slider's web version has no keys or spoken value of its own.
-    const onKeyDown = (event) => {
-        if (!ARROW_KEYS[event.key]) return;
+    function tap({ nativeEvent: { locationX, offsetX } }) {
+        const x = locationX ?? offsetX;
+        const thumbX = THUMB / 2 + ((width - THUMB) * (value - min)) / (max - min);
+        // A tap on the thumb would only nudge it.
+        if (Math.abs(x - thumbX) > THUMB) form.set(name, valueAt(x, width, range, step));
+    }
+
+    function onKeyDown(event) {
+        if (!STEPS_BY_KEY[event.key]) return;
         event.preventDefault();
-        change(value + step * ARROW_KEYS[event.key]);
-    };
-    const webProps = { tabIndex: 0, onKeyDown, 'aria-valuemin': min, 'aria-valuemax': max, 'aria-valuenow': value };
+        stepBy(STEPS_BY_KEY[event.key]);
+    }
+
+    const access = Platform.select({
+        web: { onKeyDown, 'aria-valuemin': min, 'aria-valuemax': max, 'aria-valuenow': value },
+        // A phone's screen reader takes only whole numbers, so it gets the text alone. Its double tap sets nothing.
+        default: {
+            accessibilityActions: ACTIONS,
+            onAccessibilityAction: ({ nativeEvent }) => stepBy(STEPS_BY_ACTION[nativeEvent.actionName]),
+            onAccessibilityTap() {},
+        },
+    });
 
     return (
-        <View>
-            {band && (
-                <View style={styles.lane}>
-                    <View
-                        testID="valid-band"
-                        style={[styles.band, { left: share(band.min - min), right: share(max - band.max) }]}
-                    />
-                </View>
-            )}
-            <Slider
-                accessibilityLabel={label}
-                minimumValue={min}
-                maximumValue={max}
-                step={step}
-                // The slider takes zero for no value at all, and would show its minimum.
-                value={value || Number.EPSILON}
-                tapToSeek
-                minimumTrackTintColor={band === undefined ? palette.raspberry : palette.slate}
-                maximumTrackTintColor={band === undefined ? palette.grey : palette.slate}
-                thumbTintColor={palette.raspberry}
-                style={styles.slider}
-                onValueChange={change}
-                {...(Platform.OS === 'web' && webProps)}
-            />
-        </View>
+        <GestureDetector gesture={slide} touchAction="pan-y">
+            <View
+                collapsable={false}
+                onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}
+            >
+                <Tappable
+                    role={undefined}
+                    accessibilityRole="adjustable"
+                    aria-label={label}
+                    aria-valuetext={unit ? `${value} ${unit}` : String(value)}
+                    style={styles.target}
+                    dimsWhenPressed={false}
+                    onPress={tap}
+                    {...access}
+                >
+                    <View style={styles.lane}>
+                        {band && (
+                            <View
+                                testID="valid-band"
+                                style={[styles.band, { left: share(band.min - min), right: share(max - band.max) }]}
+                            />
+                        )}
+                        <View style={[styles.track, band !== undefined && styles.plainTrack]}>
+                            {band === undefined && <View style={[styles.filled, { width: share(value - min) }]} />}
+                        </View>
+                        <View testID="thumb" style={[styles.thumb, { left: share(value - min) }]} />
+                    </View>
+                </Tappable>
+            </View>
+        </GestureDetector>
     );
 }
 
 const styles = StyleSheet.create({
-    slider: { height: TOUCH },
-    lane: { height: 18, left: THUMB_INSET, position: 'absolute', right: THUMB_INSET, top: (TOUCH - 18) / 2 },
+    target: { height: TOUCH, justifyContent: 'center', paddingHorizontal: THUMB / 2 },
+    lane: { height: THUMB, justifyContent: 'center', pointerEvents: 'none' },
+    track: { backgroundColor: palette.grey, borderRadius: 2, height: 4, overflow: 'hidden' },
+    plainTrack: { backgroundColor: palette.slate },
+    filled: { backgroundColor: palette.raspberry, height: '100%' },
+    thumb: {
+        backgroundColor: palette.raspberry,
+        borderRadius: THUMB / 2,
+        height: THUMB,
+        marginLeft: -THUMB / 2,
+        position: 'absolute',
+        width: THUMB,
+    },
     band: {
         backgroundColor: palette.mint,
         borderColor: palette.charcoal,
         borderRadius: 4,
         borderWidth: StyleSheet.hairlineWidth,
-        height: '100%',
+        height: THUMB - 2,
         // A photo that allows a single width still gets a mark.
         marginHorizontal: -3,
         position: 'absolute',

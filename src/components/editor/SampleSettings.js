@@ -1,5 +1,5 @@
 import { SAMPLE_CHOICES } from '../../engine/params';
-import { exportSize, previewSize } from '../../engine/sizing';
+import { previewSize } from '../../engine/sizing';
 import { gridSize, mm } from '../../utilities/format';
 import AppText from '../common/AppText';
 import Fact from '../common/Fact';
@@ -8,9 +8,10 @@ import Segmented from '../common/Segmented';
 
 const OPTIONS = SAMPLE_CHOICES.map((samples) => [samples, String(samples)]);
 
-const spacing = (size) => `${mm(size.spacingMm)} (${gridSize(size)})`;
+const spacing = (size) => (size ? `${mm(size.spacingMm)} (${gridSize(size)})` : '–');
 
-export default function SampleSettings({ form, photo, params }) {
+/** `size` is null while the typed width is refused. */
+export default function SampleSettings({ form, photo, params, size }) {
     return (
         <TitledCard heading="Samples">
             <AppText kind="small">On the longest edge. More give finer detail and a larger file.</AppText>
@@ -20,8 +21,9 @@ export default function SampleSettings({ form, photo, params }) {
                 value={params.samples}
                 onChange={(samples) => form.save({ samples })}
             />
-            <Fact label="Export spacing" value={spacing(exportSize(photo, params))} />
-            <Fact label="Preview spacing" value={spacing(previewSize(photo, params))} />
+            <Fact label="Export spacing" value={spacing(size)} />
+            <AppText kind="small">A spacing of about the nozzle’s width or less looks sharp.</AppText>
+            <Fact label="Preview spacing" value={spacing(size && previewSize(photo, params))} />
         </TitledCard>
     );
 }

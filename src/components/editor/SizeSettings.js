@@ -1,19 +1,22 @@
 import { useMemo } from 'react';
+import { View } from 'react-native';
 
 import { selectionHaptic } from '../../device/haptics';
 import { isArc, SHAPES } from '../../engine/params';
 import { heightLabel, validWidths } from '../../engine/sizing';
-import { mm, mmRange } from '../../utilities/format';
+import { shared } from '../../styles/theme';
+import { mm, mmRange, roundedUp } from '../../utilities/format';
+import Button from '../common/Button';
 import Fact from '../common/Fact';
-import TitledCard from '../common/TitledCard';
 import Segmented from '../common/Segmented';
+import TitledCard from '../common/TitledCard';
+import SizeProblem from '../model/SizeProblem';
 import NumberSetting from './NumberSetting';
-import WidthProblem from './WidthProblem';
 
 const SHAPE_OPTIONS = Object.entries(SHAPES).map(([shape, { label }]) => [shape, label]);
 
-/** `size` is for the width as typed, and null while that is unreadable. */
-export default function SizeSettings({ form, photo, params, size, onReplace }) {
+/** `size` is null while the typed width is refused. */
+export default function SizeSettings({ form, photo, params, size, onFit, onReplace }) {
     const widths = useMemo(() => validWidths(photo), [photo]);
     const show = (text) => (size ? text(size) : '–');
 
@@ -22,31 +25,40 @@ export default function SizeSettings({ form, photo, params, size, onReplace }) {
         form.save({ shape });
     }
 
+    const problem = (
+        <SizeProblem
+            photo={photo}
+            widthMm={params.widthMm}
+            onWidth={(widthMm) => form.set('widthMm', widthMm)}
+            onReplace={onReplace}
+        />
+    );
+
     return (
         <TitledCard>
+            {!widths && problem}
             <NumberSetting
                 form={form}
                 name="widthMm"
-                label="Width"
                 value={params.widthMm}
                 step={1}
                 band={widths}
                 hint={widths && `${mmRange(widths)} for this photo`}
             />
-            <Fact label="Height" testID="height" value={show(({ heightMm }) => heightLabel(heightMm))} />
-            <WidthProblem
-                photo={photo}
-                widthMm={size?.widthMm ?? params.widthMm}
-                onWidth={(widthMm) => form.setNumber('widthMm', widthMm)}
-                onReplace={onReplace}
-            />
+            {widths && size && problem}
+            <View style={shared.row}>
+                <View style={shared.fill}>
+                    <Fact label="Height" testID="height" value={show(({ heightMm }) => heightLabel(heightMm))} />
+                </View>
+                <Button quiet label="Fit height" disabled={!widths} onPress={onFit} />
+            </View>
             <Segmented label="Shape" options={SHAPE_OPTIONS} value={params.shape} onChange={chooseShape} />
             {isArc(params.shape) && (
                 <>
                     <Fact label="Developed width" value={show(({ widthMm }) => mm(widthMm))} />
                     <Fact
                         label="Bounding width"
-                        value={show(({ largestBox }) => `up to ${mm(Math.ceil(largestBox.x * 10) / 10)}`)}
+                        value={show(({ largestBox }) => `up to ${mm(roundedUp(largestBox.x))}`)}
                     />
                 </>
             )}

@@ -6,8 +6,8 @@ import NumberSetting from './NumberSetting';
 export default function ThicknessSettings({ form, params }) {
     return (
         <TitledCard heading="Thickness">
-            <NumberSetting form={form} name="minThkMm" label="Minimum thickness" value={params.minThkMm} />
-            <NumberSetting form={form} name="maxThkMm" label="Maximum thickness" value={params.maxThkMm} />
+            <NumberSetting form={form} name="minThkMm" value={params.minThkMm} />
+            <NumberSetting form={form} name="maxThkMm" value={params.maxThkMm} />
             <Toggle
                 label="Border"
                 hint={`${BORDER_MM} mm all round, at maximum thickness`}

@@ -2,13 +2,14 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { boundingBox, meshCounts, meshPositions } from '../../engine/mesh';
 import { shapeName } from '../../engine/params';
-import { rangeOf } from '../../engine/range';
-import { exportSize, heightLabel } from '../../engine/sizing';
-import { widthLabel } from '../../kit/facts';
+import { exactHeightLabel, exportSize } from '../../engine/sizing';
+import { usedThickness } from '../../engine/usedThickness';
+import { measuredBoxLabel, widthLabel } from '../../kit/facts';
 import { palette } from '../../styles/theme';
-import { boxSize, count, gridSize, mm, mmRange } from '../../utilities/format';
+import { count, gridSize, mm, mmRange } from '../../utilities/format';
 import Fact from '../common/Fact';
 import TitledCard from '../common/TitledCard';
+import useUsedGrays from './useUsedGrays';
 
 function meshFacts(size) {
     const { vertices, triangles } = meshCounts(size);
@@ -21,20 +22,21 @@ function meshFacts(size) {
 }
 
 /** The tablet Inspector's figures. */
-export default function ModelPanel({ project: { photo, params }, preview: { relief, size } }) {
+export default function ModelPanel({ project: { photo, params }, preview: { relief, size }, exportBox }) {
+    const grays = useUsedGrays(photo, params);
     const exported = exportSize(photo, params);
     const groups = {
         Dimensions: {
             Shape: shapeName(params.shape),
             [widthLabel(params)]: mm(exported.widthMm),
-            Height: heightLabel(exported.heightMm),
+            Height: exactHeightLabel(exported.heightMm),
             Thickness: mmRange({ min: params.minThkMm, max: params.maxThkMm }),
+            'Thickness used': grays ? mmRange(usedThickness(grays, params)) : '–',
         },
-        'Export mesh': { ...meshFacts(exported), 'Bounding box, up to': boxSize(exported.largestBox) },
+        'Export mesh': { ...meshFacts(exported), [exportBox.label]: exportBox.value },
         'Preview mesh': relief && {
             ...meshFacts(size),
-            'Bounding box': boxSize(boundingBox(meshPositions(relief, params))),
-            'Thickness used': mmRange(rangeOf(relief.thickness)),
+            'Bounding box': measuredBoxLabel({ ...size, bbox: boundingBox(meshPositions(relief, params)) }),
         },
     };
     return (

@@ -1,21 +1,18 @@
 import { useMemo } from 'react';
 
 import { makePreview } from '../../engine/preview';
-import { sampleGrid } from '../../engine/sampling';
 import { previewSize } from '../../engine/sizing';
-import { createPace, runPaced } from '../../utilities/pacing';
-import useLoaded from '../common/useLoaded';
-import { useStore } from '../projects/ProjectsProvider';
+import useSamples from './useSamples';
 
-/**
- * { params, size, relief } at the preview's samples, { error }, or {} while the photo loads. The photo is sampled once
- * for each grid, so a slider step redoes only the tone and thickness.
- */
+// React's development build lists every element of an array that it finds in changed props, which takes far longer
+// than the drawing. It does not find what is not enumerable.
+const withReliefHidden = ({ relief, ...preview }) => Object.defineProperty(preview, 'relief', { value: relief });
+
+/** { params, size, relief } at the preview's samples, { error }, or {} while the photo loads. Pass it on whole. */
 export default function usePreview({ photo, params }) {
-    const store = useStore();
-    const grid = previewSize(photo, params);
-    const { value: grays, error } = useLoaded(`${photo.workingPath} ${grid.gridW} ${grid.gridH}`, async () =>
-        runPaced(sampleGrid(await store.picture(photo), grid), createPace()),
+    const { value: grays, error } = useSamples(photo, previewSize(photo, params));
+    return useMemo(
+        () => (grays ? withReliefHidden(makePreview(grays, photo, params)) : { error }),
+        [grays, error, photo, params],
     );
-    return useMemo(() => (grays ? makePreview(grays, photo, params) : { error }), [grays, error, photo, params]);
 }

@@ -22,7 +22,11 @@ export default function ImportSheet({ replaceId, isExample, pick, onDone, onCanc
     }, [pick]);
 
     return (
-        <Dialog title={replaceId ? 'Replace photo' : 'Choose a photo'} onDismiss={() => isSaving || onCancel()}>
+        <Dialog
+            title={replaceId ? 'Replace photo' : 'Choose a photo'}
+            buttons={<Button quiet label="Cancel" disabled={isSaving} onPress={onCancel} />}
+            onDismiss={() => isSaving || onCancel()}
+        >
             {error && (
                 <Notice {...explain(error, 'The photo could not be imported')}>
                     {error instanceof PhotoAccessDenied && (
@@ -52,7 +56,6 @@ export default function ImportSheet({ replaceId, isExample, pick, onDone, onCanc
             )}
             <Button label="Photos" disabled={busy} onPress={() => start(pickers.library)} />
             <Button label="Browse files" disabled={busy} onPress={() => start(pickers.browser)} />
-            <Button quiet label="Cancel" disabled={isSaving} onPress={onCancel} />
         </Dialog>
     );
 }

@@ -24,7 +24,7 @@ export default function ProjectCard({ project, onOpen, onMenu }) {
             >
                 <Thumbnail photo={photo} />
                 <View style={shared.fill}>
-                    <AppText kind="strong" numberOfLines={2} style={styles.name}>
+                    <AppText kind="strong" style={styles.name}>
                         {name}
                     </AppText>
                     <AppText kind="small">{summary}</AppText>

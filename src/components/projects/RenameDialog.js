@@ -1,6 +1,7 @@
 import { useForm } from 'react-hook-form';
 
 import { TEXT_PARSERS } from '../../projects/fieldParsers';
+import AppText from '../common/AppText';
 import ConfirmDialog from '../common/ConfirmDialog';
 import Field from '../common/Field';
 import { useStore } from './ProjectsProvider';
@@ -15,14 +16,14 @@ export default function RenameDialog({ project, onClose }) {
     return (
         <ConfirmDialog title="Rename project" confirmLabel="Save" onConfirm={save} onCancel={onClose}>
             <Field
-                control={control}
+                form={{ control, parsers: TEXT_PARSERS }}
                 name="name"
                 label="Name"
-                read={TEXT_PARSERS.name}
                 autoFocus
                 selectTextOnFocus
                 onSubmitEditing={save}
             />
+            <AppText kind="small">The kit carries the name, so changing it clears any built files.</AppText>
         </ConfirmDialog>
     );
 }

@@ -1,14 +1,16 @@
+import { explain } from '../../utilities/errors';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 import { useProjects, useStore } from './ProjectsProvider';
 
 /** Shown while a project has edits that could not be saved. */
-export default function SaveNotice({ id }) {
+export default function SaveNotice({ project: { id, name } }) {
     const store = useStore();
     const error = useProjects(({ saveErrors }) => saveErrors[id]);
     if (!error) return null;
+    const { title: cause, detail } = explain(error, 'The device did not store them');
     return (
-        <Notice title="Changes are not saved" detail={error.message}>
+        <Notice title={`Changes are not saved in “${name}”`} detail={`${cause}. ${detail}`}>
             <Button label="Save again" onPress={() => store.edit(id, {})} />
         </Notice>
     );

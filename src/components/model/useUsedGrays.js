@@ -1,0 +1,18 @@
+import { useMemo } from 'react';
+
+import { borderSamples } from '../../engine/relief';
+import { exportSize } from '../../engine/sizing';
+import { usedGrays } from '../../engine/usedThickness';
+import useSamples from './useSamples';
+
+/** The engine's usedGrays, or undefined while loading. From the export's samples, so that the kit says the same. */
+export default function useUsedGrays(photo, params) {
+    const size = exportSize(photo, params);
+    const { gridW, gridH } = size;
+    const { columns, rows } = borderSamples(size, params);
+    const { value: grays } = useSamples(photo, size);
+    return useMemo(
+        () => grays && usedGrays(grays, { gridW, gridH }, { columns, rows }),
+        [grays, gridW, gridH, columns, rows],
+    );
+}

@@ -1,0 +1,60 @@
+// Real touch events and single keys. A locator's `click` and `fill` hide the faults that a thumb meets.
+import { test as base } from './app';
+
+const MOVES = 12;
+
+export async function centreOf(locator) {
+    await locator.scrollIntoViewIfNeeded();
+    // Waits until nothing covers it, without pressing it.
+    await locator.hover();
+    const { x, y, width, height } = await locator.boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+}
+
+async function thumbFor(page) {
+    const session = await page.context().newCDPSession(page);
+    const send = (type, point) => session.send('Input.dispatchTouchEvent', { type, touchPoints: point ? [point] : [] });
+    const thumb = {
+        lift: () => send('touchEnd'),
+        /** As when the system takes the touch for a gesture of its own. */
+        cancel: () => send('touchCancel'),
+        /** The finger stays down. */
+        async drag(from, to) {
+            await send('touchStart', from);
+            for (let i = 1; i <= MOVES; i++) {
+                const along = (axis) => from[axis] + ((to[axis] - from[axis]) * i) / MOVES;
+                await send('touchMove', { x: along('x'), y: along('y') });
+            }
+        },
+        tapAt: (point) => send('touchStart', point).then(thumb.lift),
+        tap: async (locator) => thumb.tapAt(await centreOf(locator)),
+        async doubleTap(locator) {
+            const point = await centreOf(locator);
+            await thumb.tapAt(point);
+            await page.waitForTimeout(200);
+            await thumb.tapAt(point);
+        },
+        /** Backspaces a field to nothing, then types, key by key. */
+        async retype(field, text) {
+            await thumb.tap(field);
+            await page.keyboard.press('End');
+            for (let left = (await field.inputValue()).length; left > 0; left--) await page.keyboard.press('Backspace');
+            await page.keyboard.type(text, { delay: 30 });
+        },
+    };
+    return thumb;
+}
+
+/** Adds the `thumb`, and `saved`, which gives the stored records. */
+export const test = base.extend({
+    hasTouch: true,
+    thumb: async ({ page }, run) => run(await thumbFor(page)),
+    saved: ({ page }, run) =>
+        run(() =>
+            page.evaluate(() =>
+                Object.keys(localStorage)
+                    .filter((key) => key.startsWith('project/'))
+                    .map((key) => JSON.parse(localStorage[key])),
+            ),
+        ),
+});
