@@ -3,6 +3,9 @@ import { readStl } from '../support/stl';
 import { cardFile, expect } from './app';
 import { centreOf, test } from './thumb';
 
+// Long enough for a tap that is going to do something to have done it.
+const SETTLE_MS = 600;
+
 /** Leaves the Editor of a built project open, and gives its stored record. */
 async function built(app, saved, fields = {}) {
     await app.create();
@@ -84,14 +87,8 @@ test('a slider takes touches over 44 points, and saves when it is let go', async
     await expect(app.height).toHaveText('135 mm');
     await thumb.cancel();
     await expect(width).toHaveValue('100');
-    await thumb.tapAt(
-        await app
-            .slider('Width')
-            .getByTestId('thumb')
-            .boundingBox()
-            .then((box) => ({ x: box.x + 16, y })),
-    );
-    await centreOf(app.slider('Width'));
+    await thumb.tapAt({ x: (await app.slider('Width').getByTestId('thumb').boundingBox()).x + 16, y });
+    await app.page.waitForTimeout(SETTLE_MS);
 
     await thumb.drag({ x: x + 60, y: y + 21 }, { x: 0, y });
     await expect(width).toHaveValue('50');
@@ -157,8 +154,6 @@ test('Project details asks before it duplicates or replaces over a field in erro
 });
 
 test.describe('the second half of a double tap does not fall through', () => {
-    const SETTLE_MS = 600;
-
     test('from a card, Duplicate or Delete', async ({ app, page, thumb, saved }) => {
         await app.createMany(6);
         const before = await saved();

@@ -6,7 +6,7 @@ import { oneProject, prepared } from '../support/store';
 
 /** Counts the turns that the screen gets, on a device so slow that each look at the clock finds a slice used up. */
 function watchTurns() {
-    let now = 0;
+    let now = Date.now();
     jest.spyOn(Date, 'now').mockImplementation(() => (now += 30));
     const turns = { count: 0 };
     const turn = () => {

@@ -9,7 +9,9 @@ import {
     heightText,
     nearestValidWidth,
     previewSize,
+    validHeights,
     validWidths,
+    widthForHeight,
 } from '../../src/engine/sizing';
 
 const photo = (originalWidthPx, originalHeightPx) => ({ originalWidthPx, originalHeightPx });
@@ -96,3 +98,35 @@ test.each([
         ]);
     },
 );
+
+describe('fitting a height', () => {
+    test.each([
+        [3000, 4000, 150, 112.5],
+        [4000, 3000, 135, 180],
+        [4000, 3000, 37.5, 50],
+        [4000, 6000, 200, 133.3],
+        [1170, 2532, 240, 110.9],
+        [9000, 1000, 20, 180],
+        [4000, 3000, 135.1, null],
+        [4000, 3000, 37.4, null],
+        [3000, 4000, 240.1, null],
+        [10000, 1000, 20, null],
+    ])('%i × %i at %f mm is %s mm wide', (width, height, heightMm, widthMm) => {
+        expect(widthForHeight(photo(width, height), heightMm)).toBe(widthMm);
+    });
+
+    test('any height stated for a photo gives a width that builds, is not too tall, and could not be wider', () => {
+        check(anyPhoto, fc.oneof(fc.constantFrom(0, 1000), fc.nat(1000)), (each, thousandths) => {
+            const heights = validHeights(each);
+            fc.pre(heights !== null);
+            const asked = Number((heights.min + ((heights.max - heights.min) * thousandths) / 1000).toFixed(2));
+            const widthMm = widthForHeight(each, asked);
+            const builds = (width) => width >= 50 && width <= 180 && heightFits(heightAt(each, width));
+            const wider = Number((widthMm + 0.1).toFixed(1));
+            expect([builds(widthMm), Number(widthMm.toFixed(1))]).toEqual([true, widthMm]);
+            expect(heightAt(each, widthMm)).toBeLessThanOrEqual(asked);
+            expect(heightAt(each, wider) > asked || !builds(wider)).toBe(true);
+            expect([heights.min - 0.1, heights.max + 0.01].map((mm) => widthForHeight(each, mm))).toEqual([null, null]);
+        });
+    });
+});

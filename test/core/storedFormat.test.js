@@ -44,6 +44,7 @@ test.each([
     ]);
     expect(await app.picture(photo)).toEqual(card(16, 12));
 
+    await app.edit(id, { notes: 'Build it again' });
     await app.build(id);
     const stl = readStl(await files.read(app.project(id).output.files[0].path));
     expect([shellFaults(stl), stl.size[1]]).toEqual([[], 90.375]);

@@ -1,52 +1,27 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import { selectionAsync } from 'expo-haptics';
 import { getPendingResultAsync, launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { ActionSheetIOS, Dimensions, Linking, Platform } from 'react-native';
+import { ActionSheetIOS, Linking, Platform } from 'react-native';
 
-import App from '../../App';
 import { createSolidScene } from '../../src/components/model/solidScene';
 import device from '../../src/device';
 import share from '../../src/device/share';
+import * as sizing from '../../src/engine/sizing';
 import { card, pngOf } from '../support/pictures';
 import { oneProject } from '../support/store';
+import { button, launchAt, layOut, openProject, settle, shown, SLOW, tap } from './app';
 import { disk } from './mocks/fileSystem';
-import { offerPhoto } from './mocks/system';
+import { losePick, offerPhoto, unregisterLauncher } from './mocks/system';
 
 jest.mock('../../src/device/share', () => require('../support/shareRecorder').shareRecorder());
 jest.mock('../../src/components/model/solidScene');
 
-const SLOW = { timeout: 30_000 };
-const button = (name) => screen.findByRole('button', { name }, SLOW);
-const shown = (text) => screen.findByText(text, {}, SLOW);
-
-async function tap(...names) {
-    for (const name of names) {
-        const target = await button(name);
-        await act(async () => fireEvent.press(target));
-    }
-}
-
-const layOut = (mode) =>
-    fireEvent(screen.getByTestId(`view-${mode}`), 'layout', { nativeEvent: { layout: { width: 380, height: 260 } } });
-
-function launchAt(width, height) {
-    Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
-    render(<App />);
-}
-
-async function openProject(width = 390, height = 844) {
-    const project = await oneProject(device);
-    launchAt(width, height);
-    await tap('Open First');
-    return project;
-}
-
 test('acceptance 12: with photo access denied, the message appears and the file browser still works', async () => {
     requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
     offerPhoto();
-    launchAt(390, 844);
+    await launchAt(390, 844);
     await tap('New project', 'Photos');
     expect(await shown('Photo access is denied')).toBeOnTheScreen();
     expect(launchImageLibraryAsync).not.toHaveBeenCalled();
@@ -68,7 +43,7 @@ test('the example is copied out of the bundle, and becomes a project', async () 
     jest.spyOn(Asset.prototype, 'downloadAsync').mockImplementationOnce(async () => ({
         localUri: disk.plant('cache/ExponentAsset-abc.png', pngOf(card(40, 30))),
     }));
-    launchAt(390, 844);
+    await launchAt(390, 844);
     expect(await shown('0/12')).toBeOnTheScreen();
     await tap('Try example');
     expect(await shown('Example landscape')).toBeOnTheScreen();
@@ -143,7 +118,7 @@ test('Project details saves notes, and About shows the guidance', async () => {
         SLOW,
     );
     await tap('Back', 'About');
-    expect(await shown(/millimetres at 100%/)).toBeOnTheScreen();
+    expect(await shown(/^1\. Import the model in millimetres at 100%/)).toBeOnTheScreen();
 });
 
 test('a long press opens the menu, and Delete asks first', async () => {
@@ -151,7 +126,7 @@ test('a long press opens the menu, and Delete asks first', async () => {
         .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
         .mockImplementation(({ options }, choose) => choose(options.indexOf('Delete')));
     await oneProject(device);
-    launchAt(390, 844);
+    await launchAt(390, 844);
     fireEvent(await button('Open First'), 'longPress');
     // Android's sheet takes no choice until it has slid in.
     const choose = () => Platform.OS === 'android' && fireEvent.press(screen.getByText('Delete'));
@@ -171,7 +146,58 @@ test('a pick that Android parked goes to the project that it was for', async () 
     const { fromLibrary } = offerPhoto({ bytes: pngOf(card(30, 60)), upright: { width: 30, height: 60 } });
     await AsyncStorage.setItem('picking-for', JSON.stringify({ replaceId: id }));
     getPendingResultAsync.mockImplementationOnce(async () => fromLibrary());
-    launchAt(390, 844);
+    await launchAt(390, 844);
     expect(await screen.findByTestId('height', {}, SLOW)).toHaveTextContent('200 mm');
     expect((await AsyncStorage.getAllKeys()).sort()).toEqual([`project/${id}`, 'projects']);
 });
+
+test("a photo that Android's picker names by its media id gets a dated name", async () => {
+    offerPhoto({ fileName: '1000000034.jpg' });
+    await launchAt(390, 844);
+    await tap('New project', 'Photos');
+    expect(await shown(new RegExp(`^Photo .*${new Date().getFullYear()}`))).toBeOnTheScreen();
+});
+
+test('a screen that throws is replaced by its error and a way back to the projects', async () => {
+    const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+    await oneProject(device);
+    await launchAt(390, 844);
+    const broken = jest.spyOn(sizing, 'exportSize').mockImplementation(() => {
+        throw new Error('No size');
+    });
+    await tap('Open First');
+    expect(await shown('Error: No size')).toBeOnTheScreen();
+    broken.mockRestore();
+    await tap('Show projects', 'Open First');
+    expect(await button('Build')).toBeEnabled();
+    logged.mockRestore();
+});
+
+if (Platform.OS === 'android') {
+    test('when the picker has lost its launcher, the sheet says so and Browse files works', async () => {
+        offerPhoto();
+        unregisterLauncher();
+        await launchAt(390, 844);
+        await tap('New project', 'Photos');
+        expect(await shown('Photos cannot open just now')).toBeOnTheScreen();
+        await tap('Browse files');
+        expect(await shown('Trip')).toBeOnTheScreen();
+    });
+
+    test('a pick lost with the activity is reported, and the replacement can still be made', async () => {
+        const { id } = await openProject();
+        offerPhoto({ bytes: pngOf(card(30, 60)), upright: { width: 30, height: 60 } });
+        const endLostLaunch = losePick();
+        await tap('Notes', 'Replace photo', 'Photos');
+        screen.unmount();
+        await launchAt(390, 844);
+        expect(await shown('No photo arrived')).toBeOnTheScreen();
+        await tap('Photos');
+        expect(await shown('Photos cannot open just now')).toBeOnTheScreen();
+        await tap('Browse files');
+        expect(await screen.findByTestId('height', {}, SLOW)).toHaveTextContent('200 mm');
+        expect((await AsyncStorage.getAllKeys()).sort()).toEqual([`project/${id}`, 'projects']);
+        endLostLaunch();
+        await settle();
+    });
+}

@@ -1,0 +1,40 @@
+// Drives the whole app under a phone preset, by the controls' accessible names.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+
+import App from '../../App';
+import device from '../../src/device';
+import { oneProject } from '../support/store';
+
+export const SLOW = { timeout: 30_000 };
+export const button = (name) => screen.findByRole('button', { name }, SLOW);
+export const shown = (text) => screen.findByText(text, {}, SLOW);
+
+/** Lets the store's work, and the loads that follow it, finish inside act. */
+export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+
+export async function tap(...names) {
+    for (const name of names) {
+        const target = await button(name);
+        fireEvent.press(target);
+        await settle();
+    }
+}
+
+export const layOut = (mode) =>
+    fireEvent(screen.getByTestId(`view-${mode}`), 'layout', { nativeEvent: { layout: { width: 380, height: 260 } } });
+
+export async function launchAt(width, height) {
+    Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
+    render(<App />);
+    await settle();
+}
+
+export async function openProject(width = 390, height = 844) {
+    const project = await oneProject(device);
+    await launchAt(width, height);
+    await tap('Open First');
+    return project;
+}
+
+export const savedRecord = async (id) => JSON.parse(await device.storage.get(`project/${id}`));

@@ -1,0 +1,35 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'react-native-svg';
+
+import { graysOf } from '../support/colour';
+import { layOut, openProject, SLOW } from './app';
+
+const pictures = () => screen.UNSAFE_getAllByType(Image);
+// The card's top left corner is black, so it shows the brightness.
+const corners = () => pictures().map(({ props }) => graysOf(Buffer.from(props.href.uri.split(',')[1], 'base64'))[0]);
+const brighten = (text) => act(async () => fireEvent.changeText(screen.getAllByLabelText('Brightness')[0], text));
+
+test('the latest Tone picture is on top, and older ones stay under it only until it has loaded', async () => {
+    await openProject();
+    layOut('Tone');
+    await waitFor(pictures, SLOW);
+    const [first] = pictures();
+    for (const text of ['0.2', '0.4', '0.6', '0.8']) await brighten(text);
+    expect(corners()).toEqual([0, 153, 204]);
+    expect(pictures()[0]).toBe(first);
+    act(() => pictures()[1].props.onLoad());
+    expect(corners()).toEqual([153, 204]);
+    act(() => pictures()[1].props.onLoad());
+    expect(corners()).toEqual([204]);
+});
+
+test("no props hold a typed array where React's development build would list it", async () => {
+    const holdsArray = (value, depth) =>
+        ArrayBuffer.isView(value) ||
+        (depth > 0 && value instanceof Object && Object.values(value).some((each) => holdsArray(each, depth - 1)));
+    await openProject(1180, 820);
+    ['Tone', 'Solid', 'Section'].forEach(layOut);
+    await waitFor(pictures, SLOW);
+    const holders = screen.UNSAFE_root.findAll(({ props }) => holdsArray({ ...props, children: null }, 3));
+    expect(holders.map(({ type }) => type.name)).toEqual([]);
+});
