@@ -1,12 +1,10 @@
-import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useCallback, useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import AppText from '../components/common/AppText';
-import Button from '../components/common/Button';
-import ButtonRow from '../components/common/ButtonRow';
 import Screen from '../components/common/Screen';
 import useAction from '../components/common/useAction';
 import BuildDialog from '../components/editor/BuildDialog';
+import EditorFooter from '../components/editor/EditorFooter';
 import EditorLayout from '../components/editor/EditorLayout';
 import EditorPreview from '../components/editor/EditorPreview';
 import FitHeightDialog from '../components/editor/FitHeightDialog';
@@ -16,80 +14,61 @@ import SizeSettings from '../components/editor/SizeSettings';
 import ThicknessSettings from '../components/editor/ThicknessSettings';
 import ToneSettings from '../components/editor/ToneSettings';
 import useParamsForm from '../components/editor/useParamsForm';
+import useSizes from '../components/editor/useSizes';
 import ImportSheet from '../components/projects/ImportSheet';
 import { useStore } from '../components/projects/ProjectsProvider';
-import SaveNotice from '../components/projects/SaveNotice';
-import { exportSize } from '../engine/sizing';
 
+/** This renders at each keystroke and slider step, so its parts take only what they show, and skip the rest. */
 export default function Editor({ project, navigation }) {
     const { id, photo, output } = project;
     const store = useStore();
     const { form, values: params, inError } = useParamsForm(project);
+    const { size, previewSize } = useSizes(photo, params, inError.includes('widthMm'));
     const [{ replacing, fitting }, setDialog] = useState({});
     const [step, setStep] = useState();
-    const building = useAction();
-    // A refused width has no size, so nothing on the screen states one.
-    const size = inError.includes('widthMm') ? null : exportSize(photo, params);
-    const obstacle = obstacleToBuild(photo, size, inError);
-    const settings = { form, photo, params, size };
+    const { run, busy, error, clear } = useAction();
 
     const close = () => setDialog({});
-    const go = (screen) => () => navigation.navigate(screen, { id });
-    const build = () =>
-        building.run(async () => {
-            Keyboard.dismiss();
-            setStep('Mesh');
-            await store.build(id, setStep);
-            navigation.navigate('Files', { id });
-        });
-
-    const footer = (
-        <>
-            <SaveNotice project={project} />
-            {obstacle && (
-                <AppText kind="error" style={styles.obstacle}>
-                    {obstacle}
-                </AppText>
-            )}
-            <ButtonRow>
-                <Button quiet label="Inspect" onPress={go('Inspector')} />
-                <Button quiet label="Files" onPress={go('Files')} />
-                <Button quiet label="Notes" onPress={go('Details')} />
-                <Button label="Build" disabled={Boolean(obstacle)} onPress={build} />
-            </ButtonRow>
-        </>
+    const build = useCallback(
+        () =>
+            run(async () => {
+                Keyboard.dismiss();
+                setStep('Mesh');
+                await store.build(id, setStep);
+                navigation.navigate('Files', { id });
+            }),
+        [run, store, id, navigation],
     );
 
+    const obstacle = obstacleToBuild(photo, size, inError);
     return (
-        <Screen title={project.name} action={{ icon: 'info', label: 'About', onPress: go('About') }} footer={footer}>
+        <Screen
+            title={project.name}
+            action={{ icon: 'info', label: 'About', onPress: () => navigation.navigate('About') }}
+            footer={<EditorFooter project={project} obstacle={obstacle} navigation={navigation} onBuild={build} />}
+        >
             <EditorLayout preview={<EditorPreview photo={photo} params={params} hidesWidth={!size} />}>
                 <>
                     <SizeSettings
-                        {...settings}
-                        onFit={() => setDialog({ fitting: true })}
-                        onReplace={() => setDialog({ replacing: true })}
+                        form={form}
+                        photo={photo}
+                        widthMm={params.widthMm}
+                        shape={params.shape}
+                        size={size}
+                        onDialog={setDialog}
                     />
-                    <ThicknessSettings {...settings} />
+                    <ThicknessSettings form={form} params={params} />
                 </>
                 <>
-                    <ToneSettings {...settings} />
-                    <SampleSettings {...settings} />
+                    <ToneSettings form={form} photo={photo} params={params} />
+                    <SampleSettings form={form} samples={params.samples} size={size} previewSize={previewSize} />
                 </>
             </EditorLayout>
             {replacing && <ImportSheet replaceId={id} onDone={close} onCancel={close} />}
             {fitting && <FitHeightDialog photo={photo} onWidth={(mm) => form.set('widthMm', mm)} onClose={close} />}
-            {((building.busy && output.state !== 'ready') || building.error) && (
-                <BuildDialog
-                    step={step}
-                    error={building.error}
-                    onCancel={() => store.cancelBuild(id)}
-                    onClose={building.clear}
-                />
+            {((busy && output.state !== 'ready') || error) && (
+                <BuildDialog step={step} error={error} onCancel={() => store.cancelBuild(id)} onClose={clear} />
             )}
         </Screen>
     );
 }
-
-const styles = StyleSheet.create({
-    obstacle: { textAlign: 'right' },
-});

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { Cancelled, logHidden } from '../../utilities/errors';
 
@@ -7,21 +7,24 @@ export default function useAction(circumstances) {
     const running = useRef(false);
     const [state, setState] = useState({ busy: false });
 
-    async function run(work) {
-        if (running.current) return;
-        running.current = true;
-        setState({ busy: true });
-        try {
-            await work();
-            setState({ busy: false });
-        } catch (error) {
-            const isFailure = !(error instanceof Cancelled);
-            if (isFailure) logHidden(error.cause ?? error);
-            setState({ busy: false, error: isFailure ? error : undefined, circumstances });
-        } finally {
-            running.current = false;
-        }
-    }
+    const run = useCallback(
+        async (work) => {
+            if (running.current) return;
+            running.current = true;
+            setState({ busy: true });
+            try {
+                await work();
+                setState({ busy: false });
+            } catch (error) {
+                const isFailure = !(error instanceof Cancelled);
+                if (isFailure) logHidden(error.cause ?? error);
+                setState({ busy: false, error: isFailure ? error : undefined, circumstances });
+            } finally {
+                running.current = false;
+            }
+        },
+        [circumstances],
+    );
 
     if (state.error && state.circumstances !== circumstances) setState({ busy: false });
     return { busy: state.busy, error: state.error, run, clear: () => setState({ busy: running.current }) };

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { selectionHaptic } from '../../device/haptics';
@@ -16,21 +16,21 @@ import NumberSetting from './NumberSetting';
 const SHAPE_OPTIONS = Object.entries(SHAPES).map(([shape, { label }]) => [shape, label]);
 
 /** `size` is null while the typed width is refused. */
-export default function SizeSettings({ form, photo, params, size, onFit, onReplace }) {
+function SizeSettings({ form, photo, widthMm, shape, size, onDialog }) {
     const widths = useMemo(() => validWidths(photo), [photo]);
     const show = (text) => (size ? text(size) : '–');
 
-    function chooseShape(shape) {
+    function chooseShape(chosen) {
         selectionHaptic();
-        form.save({ shape });
+        form.save({ shape: chosen });
     }
 
     const problem = (
         <SizeProblem
             photo={photo}
-            widthMm={params.widthMm}
-            onWidth={(widthMm) => form.set('widthMm', widthMm)}
-            onReplace={onReplace}
+            widthMm={widthMm}
+            onWidth={(nearest) => form.set('widthMm', nearest)}
+            onReplace={() => onDialog({ replacing: true })}
         />
     );
 
@@ -40,7 +40,7 @@ export default function SizeSettings({ form, photo, params, size, onFit, onRepla
             <NumberSetting
                 form={form}
                 name="widthMm"
-                value={params.widthMm}
+                value={widthMm}
                 step={1}
                 band={widths}
                 hint={widths && `${mmRange(widths)} for this photo`}
@@ -50,12 +50,12 @@ export default function SizeSettings({ form, photo, params, size, onFit, onRepla
                 <View style={shared.fill}>
                     <Fact label="Height" testID="height" value={show(({ heightMm }) => heightLabel(heightMm))} />
                 </View>
-                <Button quiet label="Fit height" disabled={!widths} onPress={onFit} />
+                <Button quiet label="Fit height" disabled={!widths} onPress={() => onDialog({ fitting: true })} />
             </View>
-            <Segmented label="Shape" options={SHAPE_OPTIONS} value={params.shape} onChange={chooseShape} />
-            {isArc(params.shape) && (
+            <Segmented label="Shape" options={SHAPE_OPTIONS} value={shape} onChange={chooseShape} />
+            {isArc(shape) && (
                 <>
-                    <Fact label="Developed width" value={show(({ widthMm }) => mm(widthMm))} />
+                    <Fact label="Developed width" value={show(() => mm(widthMm))} />
                     <Fact
                         label="Bounding width"
                         value={show(({ largestBox }) => `up to ${mm(roundedUp(largestBox.x))}`)}
@@ -65,3 +65,5 @@ export default function SizeSettings({ form, photo, params, size, onFit, onRepla
         </TitledCard>
     );
 }
+
+export default memo(SizeSettings);

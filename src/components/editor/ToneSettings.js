@@ -1,7 +1,7 @@
 import TitledCard from '../common/TitledCard';
-import Toggle from '../common/Toggle';
 import NumberSetting from './NumberSetting';
 import ThicknessUsed from './ThicknessUsed';
+import ToggleSetting from './ToggleSetting';
 
 export default function ToneSettings({ form, photo, params }) {
     return (
@@ -10,17 +10,13 @@ export default function ToneSettings({ form, photo, params }) {
             <NumberSetting form={form} name="contrast" value={params.contrast} />
             <NumberSetting form={form} name="gamma" value={params.gamma} />
             <ThicknessUsed photo={photo} params={params} />
-            <Toggle
-                label="Flip"
-                hint="Mirror left to right"
-                value={params.flipH}
-                onChange={(flipH) => form.save({ flipH })}
-            />
-            <Toggle
+            <ToggleSetting form={form} name="flipH" label="Flip" hint="Mirror left to right" value={params.flipH} />
+            <ToggleSetting
+                form={form}
+                name="invert"
                 label="Invert"
                 hint="Make light tones thick"
                 value={params.invert}
-                onChange={(invert) => form.save({ invert })}
             />
         </TitledCard>
     );

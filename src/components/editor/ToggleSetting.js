@@ -1,0 +1,9 @@
+import { memo } from 'react';
+
+import Toggle from '../common/Toggle';
+
+function ToggleSetting({ form, name, ...props }) {
+    return <Toggle onChange={(value) => form.save({ [name]: value })} {...props} />;
+}
+
+export default memo(ToggleSetting);
