@@ -46,17 +46,17 @@ async function decode(uri, { mended, isOpaquePhoto }) {
         }
         const { size, shrunk } = await opened(mended ? copies[0] : uri, async (context) => {
             // The decode applies the EXIF orientation, so only its result knows the size.
-            const decoded = await rendered(context, ({ width, height }) => ({ width, height }));
-            checkPixelCount(decoded);
+            const full = await rendered(context, ({ width, height }) => ({ width, height }));
+            checkPixelCount(full);
             // There is a resize even at the same size: without one, iOS keeps the source's colour model.
-            for (const step of shrinkSteps(decoded)) context.resize(step);
-            return { size: decoded, shrunk: await save(context, throughJpeg ? SaveFormat.JPEG : SaveFormat.PNG) };
+            for (const step of shrinkSteps(full)) context.resize(step);
+            return { size: full, shrunk: await save(context, throughJpeg ? SaveFormat.JPEG : SaveFormat.PNG) };
         });
         const saved = throughJpeg ? await opened(shrunk, (context) => save(context, SaveFormat.PNG)) : shrunk;
         const png = await new File(saved).bytes();
         // Android reports success after a full disk has cut the file short.
         if (!pngChunks(png).has('IEND')) throw new NoSpaceError();
-        return { png, size };
+        return { decoded: png, size };
     } catch (error) {
         throw asNoSpace(error, undecodable(error));
     } finally {
@@ -65,7 +65,7 @@ async function decode(uri, { mended, isOpaquePhoto }) {
 }
 
 const decoder = {
-    /** The picture at working size as a `png`, and its full decoded `size`. `header` is from checkHeader. */
+    /** The picture `decoded` at working size, and its full `size`. `header` is from checkHeader. */
     decode: ({ uri }, header) => oneAtATime.runExclusive(() => decode(uri, header)),
 };
 

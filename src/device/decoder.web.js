@@ -36,8 +36,7 @@ const decoder = {
             checkPixelCount(size);
             let image = bitmap;
             for (const step of shrinkSteps(size)) image = await redraw(image, step, pace);
-            const png = await image.convertToBlob({ type: 'image/png' });
-            return { png: new Uint8Array(await png.arrayBuffer()), size };
+            return { decoded: image.getContext('2d').getImageData(0, 0, image.width, image.height), size };
         } catch (error) {
             throw undecodable(error);
         } finally {

@@ -59,15 +59,30 @@ function* createConverter({ curves, matrix }, white) {
     return (samples, step, next, gray) => convertRow(samples, step, next, gray, lights, matrix, shares);
 }
 
+/** 8-bit RGBA pixels as the rows that toLuma takes. */
+export function rgbaRows({ data, width, height }) {
+    function* feed(onRow) {
+        for (let at = 0; at < data.length; at += 4 * width) yield onRow(data.subarray(at, at + 4 * width));
+    }
+    return { width, height, channels: 4, white: 255, feed };
+}
+
 /**
- * Slices of work that give a function, which writes a row's 8-bit encoded-sRGB luma over white into `gray`. The row
- * has 1 to 4 `channels` (gray or RGB, then any alpha) from 0 to `white`, in the colour space `space` (null for sRGB).
+ * Slices of work that give 8-bit encoded-sRGB luma over white. `feed` is slices of work that pass each row to its
+ * argument. A row has 1 to 4 `channels` (gray or RGB, then any alpha) from 0 to `white`, in the colour space `space`
+ * (null for sRGB). `onProgress` hears the share done.
  */
-export function* createLumaWriter({ channels, white }, space) {
+export function* toLuma({ width, height, channels, white, feed }, space, onProgress) {
     const weights = WEIGHTS.map((weight) => (255 * weight) / white);
     const writeOpaque = space ? yield* createConverter(space, white) : weighRow;
-    return (samples, gray) => {
+    const data = new Uint8Array(width * height);
+    let done = 0;
+    yield* feed((samples) => {
+        const gray = data.subarray(done * width, ++done * width);
         writeOpaque(samples, channels, channels > 2 ? 1 : 0, gray, weights);
         if (channels % 2 === 0) flattenRow(samples, channels, white, gray);
-    };
+        onProgress?.(done / height);
+    });
+    if (done < height) throw new Error('The picture ends before its last row');
+    return { data, width, height };
 }

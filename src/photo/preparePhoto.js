@@ -15,8 +15,8 @@ export async function preparePhoto(source, { decoder, pace, onProgress }) {
         checkFileSize(file.size);
         const { mended, orientation, isOpaquePhoto } = await runPaced(checkHeader(await file.read()), pace);
         onProgress(0.1);
-        const { png, size } = await decoder.decode(file, { mended, isOpaquePhoto, pace });
-        const copy = await workingCopyFrom(png, pace, (done) => onProgress(0.2 + 0.8 * done), orientation);
+        const { decoded, size } = await decoder.decode(file, { mended, isOpaquePhoto, pace });
+        const copy = await workingCopyFrom(decoded, pace, (done) => onProgress(0.2 + 0.8 * done), orientation);
         return { ...copy, upright: uprightSize(size, orientation), sourceBytes: file.size };
     } finally {
         source.discard();

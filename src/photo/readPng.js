@@ -5,7 +5,7 @@ import { PNG } from 'pngjs/browser';
 import { asBuffer, viewOf } from './bytes';
 import { eachPngChunk, pngChunks } from './chunks';
 import { colourSpaceOf } from './colourSpace';
-import { createLumaWriter } from './luma';
+import { rgbaRows, toLuma } from './luma';
 import { createUnfilter } from './pngjsInternals';
 
 // By a PNG's colour type: gray, RGB, gray with alpha, and RGBA.
@@ -39,39 +39,24 @@ function* feedRows(png, onRow) {
     }
 }
 
-/** The `channels` and `white` of a PNG's rows, and `feed`: slices of work that pass each row to its argument. */
 function rowsOf(png, chunks) {
     const header = chunks.get('IHDR');
     const [depth, colourType, , , isInterlaced] = header.subarray(8);
+    const [width, height] = [0, 4].map((at) => viewOf(header).getUint32(at));
     const channels = CHANNELS[colourType];
     if (channels && depth >= 8 && !isInterlaced && !chunks.has('tRNS')) {
-        const wide = depth === 16 && new Uint16Array(channels * viewOf(header).getUint32(0));
+        const wide = depth === 16 && new Uint16Array(channels * width);
         const feed = (onRow) => feedRows(png, wide ? (row) => onRow(joinBytes(row, wide)) : onRow);
-        return { channels, white: 2 ** depth - 1, feed };
+        return { width, height, channels, white: 2 ** depth - 1, feed };
     }
     // A redrawn picture has no palette, interlacing or colour key. If one comes all the same, it is read in one go.
-    const { data, width } = PNG.sync.read(asBuffer(png));
-    function* feed(onRow) {
-        for (let at = 0; at < data.length; at += 4 * width) yield onRow(data.subarray(at, at + 4 * width));
-    }
-    return { channels: 4, white: 255, feed };
+    return rgbaRows(PNG.sync.read(asBuffer(png)));
 }
 
 /** Slices of work that give a PNG's picture as 8-bit sRGB luma over white. `onProgress` hears the share done. */
 export function* readGray(png, onProgress) {
     const chunks = pngChunks(png);
-    const header = viewOf(chunks.get('IHDR'));
-    const [width, height] = [header.getUint32(0), header.getUint32(4)];
-    const rows = rowsOf(png, chunks);
-    const writeLuma = yield* createLumaWriter(rows, colourSpaceOf(chunks));
-    const data = new Uint8Array(width * height);
-    let done = 0;
-    yield* rows.feed((samples) => {
-        writeLuma(samples, data.subarray(done * width, ++done * width));
-        onProgress?.(done / height);
-    });
-    if (done < height) throw new Error('The PNG ends before its last row');
-    return { data, width, height };
+    return yield* toLuma(rowsOf(png, chunks), colourSpaceOf(chunks), onProgress);
 }
 
 /** As readGray, for a PNG that has lain in storage: this throws on any damage. */

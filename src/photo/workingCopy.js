@@ -1,4 +1,5 @@
 import { runPaced } from '../utilities/pacing';
+import { rgbaRows, toLuma } from './luma';
 import { turnUpright } from './orientation';
 import { readGray } from './readPng';
 import { undecodable } from './refusals';
@@ -8,7 +9,7 @@ import { grayPng } from './writePng';
 const READING_SHARE = 0.85;
 const PROGRESS_STEPS = 40;
 
-/** The gray `picture` and its `png`, from the PNG that the system decoder made, turned by any `orientation`. */
+/** The gray `picture` and its `png`, turned by any `orientation`. `decoded` is a phone's PNG or a canvas's pixels. */
 export async function workingCopyFrom(decoded, pace, onProgress, orientation) {
     let reported = 0;
     function onRead(share) {
@@ -16,7 +17,8 @@ export async function workingCopyFrom(decoded, pace, onProgress, orientation) {
         if (step > reported) onProgress(READING_SHARE * share);
         reported = step;
     }
-    const read = await runPaced(readGray(decoded, onRead), pace).catch((error) => {
+    const reading = decoded.data ? toLuma(rgbaRows(decoded), null, onRead) : readGray(decoded, onRead);
+    const read = await runPaced(reading, pace).catch((error) => {
         throw undecodable(error);
     });
     const picture = await runPaced(turnUpright(read, orientation), pace);
