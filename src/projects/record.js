@@ -5,6 +5,7 @@ import * as v from 'valibot';
 
 import { DEFAULT_PARAMS, RANGES, SAMPLE_CHOICES, SHAPES } from '../engine/params';
 import { KIT_FILES } from '../kit/fileNames';
+import { logHidden } from '../utilities/errors';
 import { characterCount, clip, oneLine } from '../utilities/text';
 
 const FORMAT_VERSION = 1;
@@ -70,7 +71,8 @@ export function parseRecord(text, id) {
     let stored;
     try {
         stored = JSON.parse(text);
-    } catch {
+    } catch (error) {
+        logHidden(error);
         return null;
     }
     if (stored?.version > FORMAT_VERSION) throw new Error('It was saved by a newer version of this app.');

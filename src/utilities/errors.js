@@ -35,6 +35,12 @@ export function logHidden(error) {
     if (process.env.NODE_ENV === 'development') console.warn('Hidden from the user:', error);
 }
 
+/** For an error that is shown: logs what `explain` leaves out of it. */
+export function logCause(error) {
+    const cause = error instanceof UserError ? error.cause : error;
+    if (cause) logHidden(cause);
+}
+
 /** What to show for any error. Only a UserError speaks for itself: the system's text has paths and jargon. */
 export const explain = (error, title) =>
     error instanceof UserError

@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
-import { Cancelled, logHidden } from '../../utilities/errors';
+import { Cancelled, logCause } from '../../utilities/errors';
 
 /** Runs one piece of async work at a time, and keeps its error until the next, or until `circumstances` change. */
 export default function useAction(circumstances) {
@@ -17,7 +17,7 @@ export default function useAction(circumstances) {
                 setState({ busy: false });
             } catch (error) {
                 const isFailure = !(error instanceof Cancelled);
-                if (isFailure) logHidden(error.cause ?? error);
+                if (isFailure) logCause(error);
                 setState({ busy: false, error: isFailure ? error : undefined, circumstances });
             } finally {
                 running.current = false;

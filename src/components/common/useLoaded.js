@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { logHidden } from '../../utilities/errors';
+import { logCause } from '../../utilities/errors';
 
 /** { value } or { error } from `load`, which runs again whenever `key` changes. Both are unset while it runs. */
 export default function useLoaded(key, load) {
@@ -12,7 +12,7 @@ export default function useLoaded(key, load) {
         start().then(
             (value) => wanted && setResult({ key, value }),
             (error) => {
-                logHidden(error.cause ?? error);
+                logCause(error);
                 if (wanted) setResult({ key, error });
             },
         );
