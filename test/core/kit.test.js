@@ -5,7 +5,7 @@ import { crc32 } from 'node:zlib';
 import { unzipSync } from 'fflate';
 
 import { kitFileName } from '../../src/kit/fileNames';
-import { GUIDANCE } from '../../src/kit/guidance';
+import { GUIDANCE, READING_THE_COUPON } from '../../src/kit/guidance';
 import { pngChunks } from '../../src/photo/chunks';
 import { graysOf } from '../support/colour';
 import { localFiles, scratchFolder } from '../support/localFolder';
@@ -140,7 +140,19 @@ test("the report's section plot shows the thickness across the picture, against 
     const gridLines = Array.from(report.matchAll(/<line x1="32.4" y1="([\d.]+)"[^>]*#DDDDDD/g), ([, y]) => Number(y));
     const mmAt = (share) => (zero - points[Math.round(share * points.length)][1]) / (gridLines[0] - gridLines[1]);
     expect([0.2, 0.5, 0.8].map((share) => mmAt(share).toFixed(1))).toEqual(['3.0', '0.8', '1.9']);
+    const [, tickX] = /<text x="([\d.]+)"[^>]*>50</.exec(report);
+    expect(Number(tickX)).toBeCloseTo((points[0][0] + points.at(-1)[0]) / 2, 0);
     expect(points.map(([x]) => x)).toEqual(points.map(([x]) => x).sort((a, b) => a - b));
+});
+
+test('the notes and settings name their project and build, and the report has all of the coupon guidance', async () => {
+    const { app, id, fileOf } = await built({ name: 'Lake' });
+    expect(String(await fileOf('notes'))).toMatch(/^Print notes: Lake\n/);
+    expect(JSON.parse(await fileOf('json')).builtAt).toBe(app.project(id).output.builtAt);
+    const report = textsIn(await fileOf('pdf'))
+        .join(' ')
+        .replaceAll('&#39;', "'");
+    expect(report).toContain(READING_THE_COUPON.paragraphs.join(' '));
 });
 
 test.each([

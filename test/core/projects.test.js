@@ -170,8 +170,9 @@ test('a duplicate has its own photo and no output, and outlives its original', a
     expectNoOutput({ app, device, id: copyId });
 });
 
-test('a duplicate carries the notes and every setting', async () => {
-    const { app, id } = await oneProject();
+test('a duplicate carries the notes and every setting, also those that had failed to save', async () => {
+    const { app, device, id } = await oneProject();
+    jest.spyOn(device.storage, 'set').mockRejectedValueOnce(new Error('busy'));
     await app.edit(id, { notes: 'For the hall', params: { shape: 'arc60', gamma: 2 } });
     const { notes, params } = app.project(id);
     expect(app.project(await app.duplicate(id))).toMatchObject({ notes, params });
@@ -202,6 +203,24 @@ test('the list has the project that was changed last on top, also after a relaun
     for (const each of [app, await launch(device)]) {
         expect(each.projects().map(({ name }) => name)).toEqual(['First', 'Third', 'Second']);
     }
+});
+
+test.each([
+    ['Trip\n  2024 ', 'Trip 2024'],
+    ['x'.repeat(80), 'x'.repeat(60)],
+    [' ', 'Lithophane'],
+])('a photo called %j makes the project %j', async (name, expected) => {
+    const app = await launch(newDevice());
+    const id = await app.create(prepared(), { name });
+    expect(app.project(id).name).toBe(expected);
+});
+
+test("a thumbnail has its photo's shape, and an example with a new photo is the user's own", async () => {
+    const app = await launch(newDevice());
+    const id = await app.create(prepared(), { name: 'Example', isExample: true });
+    await app.replacePhoto(id, prepared(card(30, 60)));
+    const { photo, isExample } = app.project(id);
+    expect([await app.thumbnail(photo), isExample]).toMatchObject([{ width: 80, height: 160 }, false]);
 });
 
 test('no rush of additions makes a thirteenth project', async () => {

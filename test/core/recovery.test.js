@@ -1,3 +1,4 @@
+import { projectCount } from '../../src/projects/limit';
 import { card } from '../support/pictures';
 import { launch, oneProject, pathsIn, pathsOf } from '../support/store';
 
@@ -59,7 +60,7 @@ test('a record from a newer release is counted and left untouched, until it is d
     const paths = pathsIn(device);
     await device.storage.set(key, '{"version":99}');
     const app = await launch(device);
-    expect([app.projects().length, app.snapshot().unreadableIds]).toEqual([1, [id]]);
+    expect([app.projects().length, projectCount(app.snapshot()), app.snapshot().unreadableIds]).toEqual([1, 2, [id]]);
     expect([pathsIn(device), await device.storage.get(key)]).toEqual([paths, '{"version":99}']);
     await app.remove(id);
     expect([app.snapshot().unreadableIds, pathsIn(device)]).toEqual([[], pathsOf(app.projects())]);

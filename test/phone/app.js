@@ -11,13 +11,13 @@ export const button = (name) => screen.findByRole('button', { name }, SLOW);
 export const shown = (text) => screen.findByText(text, {}, SLOW);
 
 /** Lets the store's work, and the loads that follow it, finish inside act. */
-export const settle = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+export const finishWork = () => act(() => new Promise((resolve) => setTimeout(resolve, 50)));
 
 export async function tap(...names) {
     for (const name of names) {
         const target = await button(name);
         fireEvent.press(target);
-        await settle();
+        await finishWork();
     }
 }
 
@@ -27,7 +27,7 @@ export const layOut = (mode) =>
 export async function launchAt(width, height) {
     Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } });
     render(<App />);
-    await settle();
+    await finishWork();
 }
 
 export async function openProject(width = 390, height = 844) {

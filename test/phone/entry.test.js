@@ -7,10 +7,11 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import device from '../../src/device';
 import { readStl } from '../support/stl';
 import { oneProject } from '../support/store';
-import { button, launchAt, savedRecord, settle, tap } from './app';
+import { button, launchAt, savedRecord, finishWork, tap } from './app';
 
 const field = (name = 'Width in mm') => screen.getByLabelText(name);
-const slider = () => screen.getByRole('adjustable', { name: 'Width' });
+const slider = (name = 'Width') => screen.getByRole('adjustable', { name });
+const step = (name) => fireEvent(slider(name), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 const layout = (width, height) => ({ nativeEvent: { layout: { width, height } } });
 
 /** Backspaces a field to nothing, then types, key by key. */
@@ -25,7 +26,7 @@ async function retype(text, name) {
 
 let id;
 let built;
-const savedWidth = async () => (await settle(), await savedRecord(id)).params.widthMm;
+const savedWidth = async () => (await finishWork(), await savedRecord(id)).params.widthMm;
 
 beforeEach(async () => {
     const project = await oneProject(device);
@@ -75,6 +76,37 @@ test('Build uses a width that is still being typed', async () => {
     expect(readStl(await device.files.read(output.files[0].path)).size[0]).toBe(120);
 });
 
+test('each control changes its own setting, and no other', async () => {
+    let expected = built.params;
+    async function expectSaved(changes) {
+        await finishWork();
+        expected = { ...expected, ...changes };
+        expect((await savedRecord(id)).params).toEqual(expected);
+    }
+    for (const [role, name, changes] of [
+        ['switch', 'Border', { border: true }],
+        ['switch', 'Flip', { flipH: true }],
+        ['switch', 'Invert', { invert: true }],
+        ['radio', '60°', { shape: 'arc60' }],
+        ['radio', '256', { samples: 256 }],
+    ]) {
+        fireEvent.press(screen.getByRole(role, { name }));
+        await expectSaved(changes);
+        expect(screen.getByRole(role, { name })).toBeChecked();
+    }
+    for (const [name, changes] of [
+        ['Minimum thickness', { minThkMm: 0.85 }],
+        ['Maximum thickness', { maxThkMm: 3.05 }],
+        ['Brightness', { brightness: 0.05 }],
+        ['Contrast', { contrast: 1.05 }],
+        ['Gamma', { gamma: 1.05 }],
+    ]) {
+        step(name);
+        await expectSaved(changes);
+    }
+    expect(screen.getByText('0.39 mm (256 × 192)')).toBeOnTheScreen();
+});
+
 test('a name is saved whole or not at all, and notes as they are typed', async () => {
     await tap('Notes');
     await retype('', 'Name');
@@ -82,7 +114,7 @@ test('a name is saved whole or not at all, and notes as they are typed', async (
     expect(await savedRecord(id)).toEqual(built);
     await tap('Notes');
     await retype('Hall', 'Notes');
-    await settle();
+    await finishWork();
     expect(await savedRecord(id)).toMatchObject({ notes: 'Hall' });
     await retype('Lake', 'Name');
     await tap('Duplicate');
@@ -101,7 +133,7 @@ describe('a slider', () => {
         );
     beforeEach(async () => {
         fireEvent(slider(), 'layout', layout(150, 44));
-        await settle();
+        await finishWork();
     });
 
     test('saves once, when it is let go', async () => {
@@ -109,6 +141,15 @@ describe('a slider', () => {
         await drag(State.END);
         expect([await savedWidth(), set.mock.calls.length]).toEqual([130, 1]);
         set.mockRestore();
+    });
+
+    test('starts only for a finger that goes sideways first', () => {
+        expect(getByGestureTestId('slide-widthMm').config).toMatchObject({
+            activeOffsetXStart: -10,
+            activeOffsetXEnd: 10,
+            failOffsetYStart: -10,
+            failOffsetYEnd: 10,
+        });
     });
 
     test('saves nothing if the system takes the touch', async () => {
@@ -120,7 +161,7 @@ describe('a slider', () => {
 
     test('is 44 points high, and a screen reader can read and step it', async () => {
         expect(slider()).toHaveStyle({ height: 44 });
-        fireEvent(slider(), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+        step('Width');
         expect(await savedWidth()).toBe(101);
         expect(slider()).toHaveAccessibilityValue({ text: '101 mm' });
     });

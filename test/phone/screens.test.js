@@ -11,7 +11,7 @@ import share from '../../src/device/share';
 import * as sizing from '../../src/engine/sizing';
 import { card, pngOf } from '../support/pictures';
 import { oneProject } from '../support/store';
-import { button, launchAt, layOut, openProject, settle, shown, SLOW, tap } from './app';
+import { button, launchAt, layOut, openProject, finishWork, shown, SLOW, tap } from './app';
 import { disk } from './mocks/fileSystem';
 import { losePick, offerPhoto, unregisterLauncher } from './mocks/system';
 
@@ -60,6 +60,7 @@ test('the Editor builds, Files shares, and the report shows the PDF', async () =
 
     await tap('Build', 'Share ZIP', 'Share First.stl', 'View First-report.pdf');
     expect(share.paths.map((path) => path.split('/').at(-1))).toEqual(['First-kit.zip', 'First.stl']);
+    expect(share.types).toEqual(['application/zip', 'model/stl']);
     const {
         source,
         onShouldStartLoadWithRequest: allows,
@@ -198,6 +199,6 @@ if (Platform.OS === 'android') {
         expect(await screen.findByTestId('height', {}, SLOW)).toHaveTextContent('200 mm');
         expect((await AsyncStorage.getAllKeys()).sort()).toEqual([`project/${id}`, 'projects']);
         endLostLaunch();
-        await settle();
+        await finishWork();
     });
 }

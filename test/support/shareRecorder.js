@@ -1,5 +1,9 @@
-/** The share interface, logging the paths that it is given. */
+/** The share interface, which only notes the `paths` and `types` that it is given. */
 export function shareRecorder() {
-    const paths = [];
-    return { paths, file: async (path) => void paths.push(path) };
+    const [paths, types] = [[], []];
+    async function file(path, { mimeType }) {
+        paths.push(path);
+        types.push(mimeType);
+    }
+    return { paths, types, file };
 }
