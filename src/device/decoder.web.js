@@ -4,26 +4,39 @@ import { checkPixelCount } from '../photo/header';
 import { undecodable } from '../photo/refusals';
 import { shrinkSteps } from '../photo/shrinking';
 
-const PIXELS_PER_SLICE = 2_000_000;
+// The picture goes through all of its steps a band at a time: merely allocating a full-size canvas freezes the page.
+const ROWS_PER_BAND = 64;
+// More rows than the resizing reads around any one, so that bands meet without a seam.
+const OVERLAP = 4;
 
-async function redraw(image, { width, height }, pace) {
-    const canvas = new OffscreenCanvas(width, height);
+/** A canvas with rows `top` to `bottom` of the bitmap as it is after `steps`. */
+function bandOf(bitmap, steps, top, bottom) {
+    const earlier = steps.slice(0, -1);
+    const { width, height } = steps.at(-1);
+    const sourceHeight = (earlier.at(-1) ?? bitmap).height;
+    const scale = height / sourceHeight;
+    const sourceTop = earlier.length > 0 ? Math.max(0, Math.floor(top / scale) - OVERLAP) : 0;
+    const sourceBottom = Math.min(sourceHeight, Math.ceil(bottom / scale) + OVERLAP);
+    const source = earlier.length > 0 ? bandOf(bitmap, earlier, sourceTop, sourceBottom) : bitmap;
+
+    const canvas = new OffscreenCanvas(width, bottom - top);
     const context = canvas.getContext('2d', { willReadFrequently: true });
     // The default quality rounds down, which darkens the picture by half a level at each step.
     context.imageSmoothingQuality = 'high';
-    const rows = Math.ceil(PIXELS_PER_SLICE / width);
-    for (let top = 0; top < height; top += rows) {
-        const band = new Path2D();
-        band.rect(0, top, width, rows);
-        context.save();
-        context.clip(band);
-        context.drawImage(image, 0, 0, width, height);
-        context.restore();
-        // A canvas puts its drawing off until it is read.
-        context.getImageData(0, 0, 1, 1);
+    context.drawImage(source, 0, sourceTop * scale - top, width, source.height * scale);
+    return canvas;
+}
+
+async function shrink(bitmap, pace) {
+    const steps = shrinkSteps(bitmap);
+    const { width, height } = steps.at(-1);
+    const data = new Uint8Array(4 * width * height);
+    for (let top = 0; top < height; top += ROWS_PER_BAND) {
+        const band = bandOf(bitmap, steps, top, Math.min(height, top + ROWS_PER_BAND));
+        data.set(band.getContext('2d').getImageData(0, 0, width, band.height).data, 4 * width * top);
         await pace();
     }
-    return canvas;
+    return { data, width, height };
 }
 
 const decoder = {
@@ -34,9 +47,7 @@ const decoder = {
             bitmap = await createImageBitmap(new Blob([mended ?? blob]));
             const size = { width: bitmap.width, height: bitmap.height };
             checkPixelCount(size);
-            let image = bitmap;
-            for (const step of shrinkSteps(size)) image = await redraw(image, step, pace);
-            return { decoded: image.getContext('2d').getImageData(0, 0, image.width, image.height), size };
+            return { decoded: await shrink(bitmap, pace), size };
         } catch (error) {
             throw undecodable(error);
         } finally {

@@ -68,6 +68,14 @@ test('a WebP of one frame, and a JPEG with no end marker, come in whole', async 
     }
 });
 
+test('a large photo shrinks with no seam or shift from top to bottom', async ({ app }) => {
+    const wave = (share) => 127.5 + 120 * Math.sin(300 * share);
+    const { kit } = await frontFrom(app, fileOf(pngOf(draw(5000, 2100, (_, y) => Math.round(wave(y / 2100))))));
+    const column = graysOf(kit.file('.png')).filter((_, i) => i % 2048 === 1000);
+    const errors = column.map((gray, y) => Math.abs(gray - wave((y + 0.5) / column.length)));
+    expect([column.length, Math.max(...errors) < 4]).toEqual([860, true]);
+});
+
 test('a large photo keeps its mean gray', async ({ app }) => {
     const random = randomFrom(9);
     const { kit } = await frontFrom(app, fileOf(pngOf(draw(8000, 2000, () => 88 + 81 * random()))));
