@@ -3,8 +3,8 @@ import { draw, pngOf } from '../support/pictures';
 import { cardFile, expect, fileOf, pdfPages, test } from './app';
 
 async function dragWidthTo(app, share) {
+    await app.slider('Width').hover();
     const { x, y, width, height } = await app.slider('Width').boundingBox();
-    await app.page.mouse.move(x + width / 2, y + height / 2);
     await app.page.mouse.down();
     await app.page.mouse.move(x + 10 + share * (width - 20), y + height / 2, { steps: 3 });
 }

@@ -2,6 +2,8 @@
 import { test as base } from './app';
 
 const MOVES = 12;
+// A finger that lifts while moving is a fling, and Chromium drops the tap that stops one.
+const REST_MS = 300;
 
 export async function centreOf(locator) {
     await locator.scrollIntoViewIfNeeded();
@@ -18,13 +20,14 @@ async function thumbFor(page) {
         lift: () => send('touchEnd'),
         /** As when the system takes the touch for a gesture of its own. */
         cancel: () => send('touchCancel'),
-        /** The finger stays down. */
+        /** The finger comes to rest, and stays down. */
         async drag(from, to) {
             await send('touchStart', from);
             for (let i = 1; i <= MOVES; i++) {
                 const along = (axis) => from[axis] + ((to[axis] - from[axis]) * i) / MOVES;
                 await send('touchMove', { x: along('x'), y: along('y') });
             }
+            await page.waitForTimeout(REST_MS);
         },
         tapAt: (point) => send('touchStart', point).then(thumb.lift),
         tap: async (locator) => thumb.tapAt(await centreOf(locator)),
