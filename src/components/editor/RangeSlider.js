@@ -1,4 +1,5 @@
-// Built on gesture-handler: the community slider takes a scroll for a drag, and on Android takes touches only on its bar.
+// Built on gesture-handler: the community slider takes a scroll for a drag, and on Android takes touches only on
+// its thin bar.
 import { useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -19,7 +20,7 @@ function valueAt(x, width, range, step) {
     return within(range, range.min + step * Math.round(along / step));
 }
 
-/** The slider of a form's field. `band` marks a part of the range, as { min, max }. The slider still reaches all of it. */
+/** The slider of a form's field. `band` marks a part of the range, as { min, max }. It still reaches all of it. */
 export default function RangeSlider({ form, name, label, range, step, band, value }) {
     const { min, max, unit } = range;
     const [width, setWidth] = useState(0);

@@ -13,7 +13,7 @@ const CANNOT_DRAW = (
     </View>
 );
 
-/** The engine's mesh, turned by `rotation` from useModelRotation. It holds a GL context only while its screen is in front. */
+/** The engine's mesh, turned by `rotation`. It holds a GL context only while its screen is in front. */
 export default function SolidView({ box, preview, rotation }) {
     if (!useIsFocused()) return null;
     return (
