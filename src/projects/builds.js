@@ -45,16 +45,19 @@ export function createBuilds({ files, locks, pdf, newId }, photos, records) {
             const picture = await photos.picture(project.photo);
             const kit = await needingSpace(bytesToBuild(project), () => buildKit(project, picture, job));
             await end(id, folder, { state: 'ready', folder, builtAt, paramsHash: paramsHash(project), files: kit });
-            // Cancel counts until the very end, also while the record was being written.
-            if (signal.aborted) throw new Cancelled();
         } catch (error) {
             const cancelled = signal.aborted || error instanceof Cancelled;
             const failed = { state: 'failed', files: [], error: explain(error, 'Build failed').title };
             // On a full disk, the record can be written only once the partial files are gone.
-            if (!cancelled) await files.remove(folder).catch(logHidden);
+            await files.remove(folder).catch(logHidden);
             const ending = await end(id, folder, cancelled ? NO_OUTPUT : failed).catch((thrown) => thrown);
             // Another tab's edit removes the files under a build, which is then no failure of its own.
             throw cancelled || ending instanceof Cancelled ? new Cancelled() : error;
+        }
+        // Cancel counts until the very end, also while the record was being written.
+        if (signal.aborted) {
+            await end(id, folder, NO_OUTPUT);
+            throw new Cancelled();
         }
     }
 

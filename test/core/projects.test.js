@@ -129,6 +129,17 @@ describe('a full disk', () => {
         expect(pathsIn(device)).toEqual(pathsOf(app.projects()));
     });
 
+    test('Cancel frees the partial files even if the record cannot be written', async () => {
+        const { app, device, id } = await oneProject();
+        function fillAndCancel(step) {
+            if (step !== 'PDF') return;
+            jest.spyOn(device.storage, 'set').mockRejectedValue(new Error('full'));
+            app.cancelBuild(id);
+        }
+        await expect(app.build(id, fillAndCancel)).rejects.toThrow(Cancelled);
+        expect(pathsIn(device).filter((path) => path.includes('build-'))).toEqual([]);
+    });
+
     test('an edit that cannot be saved, and is then undone, is no longer an error', async () => {
         const { app, device, id } = await oneProject();
         jest.spyOn(device.storage, 'set').mockRejectedValue(new Error('full'));
