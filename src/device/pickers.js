@@ -94,6 +94,7 @@ const pickers = {
         // Launching the picker checks no permission by itself.
         if (!(await requestMediaLibraryPermissionsAsync()).granted) throw new PhotoAccessDenied();
         await storage.set(INTENT_KEY, JSON.stringify(intent));
+        lostIntent = undefined;
         libraryIsWaiting = true;
         try {
             return librarySource(await launchImageLibraryAsync(UNALTERED).catch(notHandedOver));

@@ -1,4 +1,4 @@
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { PNG } from 'pngjs';
 import { Platform } from 'react-native';
 
@@ -152,6 +152,18 @@ test('what a pick is for is stored while the library is open, and only then', as
     });
     await pickers.library({ replaceId: 'abc' });
     expect([JSON.parse(stored), await storage.keys()]).toEqual([{ replaceId: 'abc' }, []]);
+});
+
+test("a lost pick's purpose serves a result that is parked late, but no later pick", async () => {
+    const purposeOfParked = async () => {
+        getPendingResultAsync.mockResolvedValueOnce({ canceled: false, assets: [] });
+        return (await pickers.resume({ atLaunch: false })).replaceId;
+    };
+    await storage.set('picking-for', JSON.stringify({ replaceId: 'abc' }));
+    await pickers.resume({ atLaunch: true });
+    expect(await purposeOfParked()).toBe('abc');
+    await pickers.library({});
+    expect(await purposeOfParked()).toBeUndefined();
 });
 
 test('copies left by a killed run are swept', () => {
