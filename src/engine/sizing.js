@@ -1,6 +1,6 @@
 // Every size in the app comes from here. `photo` is the upright original's pixel size, as
 // { originalWidthPx, originalHeightPx }: the working copy's size is rounded, and would give a wrong height.
-import { decimal } from '../utilities/format';
+import { decimal, roundedUp } from '../utilities/format';
 import { RANGES, SHAPES } from './params';
 
 export const HEIGHT_MM = { min: 20, max: 240 };
@@ -51,8 +51,7 @@ export function nearestValidWidth(photo, widthMm) {
 /** The heights that can be asked of this photo, rounded up to 0.1 mm, or null if no width builds. */
 export function validHeights(photo) {
     const widths = validWidths(photo);
-    const tenthsAt = (widthMm) => (Math.round(10 * widthMm) * photo.originalHeightPx) / photo.originalWidthPx;
-    return widths && { min: Math.ceil(tenthsAt(widths.min)) / 10, max: Math.ceil(tenthsAt(widths.max)) / 10 };
+    return widths && { min: roundedUp(heightAt(photo, widths.min)), max: roundedUp(heightAt(photo, widths.max)) };
 }
 
 /** The largest width, in steps of 0.1 mm, whose height is not over `heightMm`. Null outside the photo's heights. */

@@ -14,13 +14,12 @@ import { kitFileName } from './fileNames';
 import { notesText } from './notes';
 import { reportPages } from './report';
 import { settingsJson } from './settings';
-import { zipFiles } from './zip';
+import { CHUNK_BYTES, zipFiles } from './zip';
 
 export const BUILD_STEPS = ['Mesh', 'STL', 'Coupon', 'PDF', 'ZIP'];
 
 // For the small files, and because a phone reports raw free space, of which an app cannot use all.
 const SPARE_BYTES = 5_000_000;
-const CHUNK_BYTES = 524_288;
 
 function* chunksOf(bytes) {
     for (let at = 0; at < bytes.length; at += CHUNK_BYTES) yield bytes.subarray(at, at + CHUNK_BYTES);

@@ -1,8 +1,9 @@
 import { zipSync } from 'fflate';
 
+import { viewOf } from '../photo/bytes';
 import { baseName } from './fileNames';
 
-const CHUNK_BYTES = 524_288;
+export const CHUNK_BYTES = 524_288;
 // Info-ZIP's unzip reads the names of entries from any other system as a DOS code page, even when flagged as UTF-8.
 const STORED_UNIX_FILE = { level: 0, os: 3, attrs: 0o100644 * 2 ** 16 };
 
@@ -18,7 +19,7 @@ const END = { directoryOffset: 16, length: 22 };
 function recordsFor(entries) {
     const empty = Object.fromEntries(entries.map(({ path }) => [baseName(path), new Uint8Array(0)]));
     const records = zipSync(empty, STORED_UNIX_FILE);
-    const view = new DataView(records.buffer, records.byteOffset);
+    const view = viewOf(records);
     const fill = (at, values) => values.forEach((value, i) => view.setUint32(at + 4 * i, value, true));
     const directoryOffsetAt = records.length - END.length + END.directoryOffset;
     const directoryAt = view.getUint32(directoryOffsetAt, true);

@@ -54,11 +54,12 @@ function* readUnlessEnded(bytes) {
     const scans = [];
     let frame;
     let restartInterval = 0;
+    const hasLastScan = () => scans.length > 0 && !frame.components.some(({ unfinished }) => unfinished.includes(1));
     for (let at = yield* nextMarker(bytes, 2); at < bytes.length;) {
         const marker = bytes[at + 1];
         if (marker === END) return null;
         // Whatever follows the last scan may be a maker's trailer, not a segment.
-        if (scans.length > 0 && !frame.components.some(({ unfinished }) => unfinished.includes(1))) break;
+        if (hasLastScan()) break;
         const bodyEnd = at + 2 + u16At(bytes, at + 2);
         const body = bytes.subarray(at + 4, bodyEnd);
         at = yield* nextMarker(bytes, bodyEnd);
@@ -69,7 +70,7 @@ function* readUnlessEnded(bytes) {
             scans.push({ ...readScan(body, frame, tables), restartInterval, start: bodyEnd, end: at });
         }
     }
-    if (scans.length === 0 || frame.components.some(({ unfinished }) => unfinished.includes(1))) throw cutShort();
+    if (!hasLastScan()) throw cutShort();
     return { frame, scans };
 }
 

@@ -1,8 +1,6 @@
-import { toneAdvice, usedThickness } from '../../engine/usedThickness';
-import { mmRange } from '../../utilities/format';
 import AppText from '../common/AppText';
 import Fact from '../common/Fact';
-import useUsedGrays from '../model/useUsedGrays';
+import useThicknessUsed from '../model/useThicknessUsed';
 import { FIELD_LABELS } from './useParamsForm';
 
 function adviceText(advice) {
@@ -14,15 +12,10 @@ function adviceText(advice) {
 
 /** A screen shows a dark photo well enough that its print would come as a surprise. */
 export default function ThicknessUsed({ photo, params }) {
-    const grays = useUsedGrays(photo, params);
-    const advice = grays && toneAdvice(grays, params);
+    const { label, advice } = useThicknessUsed(photo, params);
     return (
         <>
-            <Fact
-                label="Thickness used"
-                testID="thickness-used"
-                value={grays ? mmRange(usedThickness(grays, params)) : '–'}
-            />
+            <Fact label="Thickness used" testID="thickness-used" value={label} />
             {advice && <AppText kind="error">{adviceText(advice)}</AppText>}
         </>
     );

@@ -3,13 +3,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { boundingBox, meshCounts, meshPositions } from '../../engine/mesh';
 import { shapeName } from '../../engine/params';
 import { exactHeightLabel, exportSize } from '../../engine/sizing';
-import { usedThickness } from '../../engine/usedThickness';
 import { measuredBoxLabel, widthLabel } from '../../kit/facts';
 import { palette } from '../../styles/theme';
 import { count, gridSize, mm, mmRange } from '../../utilities/format';
 import Fact from '../common/Fact';
 import TitledCard from '../common/TitledCard';
-import useUsedGrays from './useUsedGrays';
+import useThicknessUsed from './useThicknessUsed';
 
 function meshFacts(size) {
     const { vertices, triangles } = meshCounts(size);
@@ -23,7 +22,7 @@ function meshFacts(size) {
 
 /** The tablet Inspector's figures. */
 export default function ModelPanel({ project: { photo, params }, preview: { relief, size }, exportBox }) {
-    const grays = useUsedGrays(photo, params);
+    const used = useThicknessUsed(photo, params);
     const exported = exportSize(photo, params);
     const groups = {
         Dimensions: {
@@ -31,7 +30,7 @@ export default function ModelPanel({ project: { photo, params }, preview: { reli
             [widthLabel(params)]: mm(exported.widthMm),
             Height: exactHeightLabel(exported.heightMm),
             Thickness: mmRange({ min: params.minThkMm, max: params.maxThkMm }),
-            'Thickness used': grays ? mmRange(usedThickness(grays, params)) : '–',
+            'Thickness used': used.label,
         },
         'Export mesh': { ...meshFacts(exported), [exportBox.label]: exportBox.value },
         'Preview mesh': relief && {
