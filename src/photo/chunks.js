@@ -1,4 +1,6 @@
 // The parts that PNG, WebP and HEIF files are made of. A part's `start` and `end` include its framing.
+import CRC32 from 'crc-32';
+
 import { asciiAt, viewOf } from './bytes';
 
 /** Each whole chunk of a PNG, in order, as { type, data, checksum, start, end }. */
@@ -13,6 +15,8 @@ export function* eachPngChunk(bytes) {
         at = end + 4;
     }
 }
+
+export const pngChecksum = (type, data) => CRC32.buf(data, CRC32.str(type));
 
 /** A PNG's chunks by type (the first of each), as far as they are whole. */
 export function pngChunks(bytes) {

@@ -18,6 +18,6 @@ export function createUnfilter(png, onRow) {
 
 let packer;
 
-/** pngjs's packer for 8-bit gray with no filter: `packIHDR`, `filterData`, `packIDAT` and `packIEND`. */
+/** pngjs's packer for 8-bit gray with no filter: `packIHDR`, `filterData` and `packIEND`. */
 export const grayPacker = () =>
     (packer ??= new PNG({ colorType: 0, inputColorType: 0, inputHasAlpha: false, filterType: 0 })._packer._packer);

@@ -1,9 +1,8 @@
-import CRC32 from 'crc-32';
 import { Inflate } from 'pako';
 import { PNG } from 'pngjs/browser';
 
 import { asBuffer, viewOf } from './bytes';
-import { eachPngChunk, pngChunks } from './chunks';
+import { eachPngChunk, pngChecksum, pngChunks } from './chunks';
 import { colourSpaceOf } from './colourSpace';
 import { rgbaRows, toLuma } from './luma';
 import { createUnfilter } from './pngjsInternals';
@@ -62,7 +61,7 @@ export function* readGray(png, onProgress) {
 /** As readGray, for a PNG that has lain in storage: this throws on any damage. */
 export function* readStoredGray(png) {
     for (const { type, data, checksum } of eachPngChunk(png)) {
-        if (CRC32.buf(data, CRC32.str(type)) !== checksum) throw new Error(`The PNG's ${type} chunk is damaged`);
+        if (pngChecksum(type, data) !== checksum) throw new Error(`The PNG's ${type} chunk is damaged`);
         yield;
     }
     return yield* readGray(png);
