@@ -8,9 +8,9 @@ const multiples = (step, end) => Array.from({ length: Math.floor(end / step + 1e
 
 /**
  * The mid-height section as a drawing of the given size, for the screen and the report.
- * `hidesWidth` leaves the figures off that axis.
+ * While `isWidthRefused`, that axis has no figures.
  */
-export function sectionPlot(section, params, { width, height, fontSize, hidesWidth }) {
+export function sectionPlot(section, params, { width, height, fontSize, isWidthRefused }) {
     const { widthMm, maxThkMm } = params;
     const left = 2.4 * fontSize;
     const right = width - 1.4 * fontSize;
@@ -23,7 +23,7 @@ export function sectionPlot(section, params, { width, height, fontSize, hidesWid
     const xStep = X_STEPS_MM.find((step) => x(step) - left >= 3.2 * fontSize) ?? widthMm;
     // The far edge always gets its own figure, so a tick that would crowd it is left out.
     const innerTicks = multiples(xStep, widthMm).filter((at) => right - x(at) >= 2.8 * fontSize);
-    const xTicks = hidesWidth ? [] : [...innerTicks, widthMm];
+    const xTicks = isWidthRefused ? [] : [...innerTicks, widthMm];
     const yTicks = multiples(bottom - y(1) >= 1.1 * fontSize ? 1 : topMm, topMm);
     const label = (text, labelX, labelY, align) => ({ text, x: labelX, y: labelY, size: fontSize, align });
 

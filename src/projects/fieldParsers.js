@@ -30,9 +30,9 @@ export const NUMBER_PARSERS = Object.fromEntries(
 
 export const TEXT_PARSERS = { name: textParser(nameSchema), notes: textParser(notesSchema) };
 
-/** For Fit height. Its value is the width that gives the height typed. */
+/** For Fit height: a height that some width of this photo gives. */
 export const heightParser = (photo) => (text) => {
-    const heightMm = readNumber(text, 'mm');
-    const value = heightMm === null ? null : widthForHeight(photo, heightMm);
-    return value === null ? { error: `Enter a height of ${mmRange(validHeights(photo))}` } : { value };
+    const value = readNumber(text, 'mm');
+    const isGiven = value !== null && widthForHeight(photo, value) !== null;
+    return isGiven ? { value } : { error: `Enter a height of ${mmRange(validHeights(photo))}` };
 };

@@ -80,13 +80,28 @@ export function createProjectStore(device) {
     const create = (prepared, { name, isExample }) =>
         add(async (folder) => ({ name, isExample, photo: await photos.save(folder, prepared) }));
 
+    const forgetDuplicateError = () => shown.setDuplicateError(undefined);
+
+    /** A failure also stays in the snapshot, since the screen that asked may have gone by then. */
     async function duplicate(sourceId) {
-        await saveEdits(sourceId);
-        return add(async (folder) => {
-            const { name, notes, params, isExample, photo } = await readOrThrow(sourceId);
-            const taken = shown.snapshot().projects.map((project) => project.name);
-            return { name: copyName(name, taken), notes, params, isExample, photo: await photos.copy(photo, folder) };
-        });
+        forgetDuplicateError();
+        try {
+            await saveEdits(sourceId);
+            return await add(async (folder) => {
+                const { name, notes, params, isExample, photo } = await readOrThrow(sourceId);
+                const taken = shown.snapshot().projects.map((project) => project.name);
+                return {
+                    name: copyName(name, taken),
+                    notes,
+                    params,
+                    isExample,
+                    photo: await photos.copy(photo, folder),
+                };
+            });
+        } catch (error) {
+            shown.setDuplicateError(error);
+            throw error;
+        }
     }
 
     const replacePhoto = (id, prepared) =>
@@ -99,6 +114,7 @@ export function createProjectStore(device) {
 
     async function remove(id) {
         builds.cancel(id);
+        forgetDuplicateError();
         await change(id, async () => {
             await stored.erase(id);
             shown.show(id, null);
@@ -147,6 +163,7 @@ export function createProjectStore(device) {
         refresh,
         create,
         duplicate,
+        forgetDuplicateError,
         replacePhoto,
         remove,
         edit,

@@ -30,6 +30,8 @@ export function createShownProjects() {
         snapshot,
         subscribe,
         setUnreadable: (unreadableIds) => publish({ unreadableIds }),
+        setDuplicateError: (duplicateError) =>
+            duplicateError !== snapshot().duplicateError && publish({ duplicateError }),
 
         show(id, record) {
             if (record) {

@@ -12,6 +12,7 @@ import Screen from '../components/common/Screen';
 import useAction from '../components/common/useAction';
 import useEntryForm from '../components/common/useEntryForm';
 import DeleteDialog from '../components/projects/DeleteDialog';
+import DuplicateNotice from '../components/projects/DuplicateNotice';
 import ImportSheet from '../components/projects/ImportSheet';
 import { useProjects, useStore } from '../components/projects/ProjectsProvider';
 import SaveNotice from '../components/projects/SaveNotice';
@@ -19,14 +20,13 @@ import Thumbnail from '../components/projects/Thumbnail';
 import { isFull, LIMIT_NOTICE } from '../projects/limit';
 import { TEXT_PARSERS } from '../projects/fieldParsers';
 import { shared } from '../styles/theme';
-import { explain } from '../utilities/errors';
 
 export default function Details({ project, navigation }) {
     const { id, photo } = project;
     const store = useStore();
     const atLimit = useProjects(isFull);
     const save = useCallback((changes) => store.edit(id, changes), [store, id]);
-    const { form, inError } = useEntryForm(project, TEXT_PARSERS, save);
+    const { form, values, inError, isTyping } = useEntryForm(project, TEXT_PARSERS, save);
     const [{ replacing, deleting, asking }, setDialog] = useState({});
     const duplicating = useAction();
 
@@ -34,7 +34,7 @@ export default function Details({ project, navigation }) {
     /** Whatever leads away from this screen asks first, if that would drop a field's text. */
     const askFirst = (verb, act) => (inError.length > 0 ? setDialog({ asking: { verb, act } }) : act());
     function dropTextAndAct() {
-        inError.forEach((name) => form.revert(name, project[name]));
+        inError.forEach(form.dropDraft);
         close();
         asking.act();
     }
@@ -42,20 +42,24 @@ export default function Details({ project, navigation }) {
         askFirst('Leave', () => navigation.dispatch(data.action)),
     );
 
-    const duplicate = () => duplicating.run(() => store.duplicate(id).then(() => navigation.popToTop()));
+    const duplicate = () =>
+        duplicating.run(async () => {
+            await store.duplicate(id);
+            if (navigation.isFocused()) navigation.popToTop();
+        });
     const replace = () => setDialog({ replacing: true });
 
     return (
         <Screen
             title="Project details"
-            footer={
-                duplicating.error && <Notice {...explain(duplicating.error, 'The project could not be duplicated')} />
-            }
+            form={form}
+            isTyping={isTyping}
+            footer={duplicating.error && <DuplicateNotice />}
         >
             <FormScroll style={shared.fill} contentStyle={shared.page}>
                 <SaveNotice project={project} />
-                <Field form={form} name="name" label="Name" />
-                <Field form={form} name="notes" label="Notes" multiline />
+                <Field form={form} name="name" value={values.name} label="Name" />
+                <Field form={form} name="notes" value={values.notes} label="Notes" multiline />
                 <AppText kind="small">
                     Changes save by themselves. The kit carries both, so changing either clears its files.
                 </AppText>

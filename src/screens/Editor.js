@@ -1,8 +1,6 @@
-import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { useState } from 'react';
 
 import Screen from '../components/common/Screen';
-import useAction from '../components/common/useAction';
 import BuildDialog from '../components/editor/BuildDialog';
 import EditorFooter from '../components/editor/EditorFooter';
 import EditorLayout from '../components/editor/EditorLayout';
@@ -13,41 +11,33 @@ import SampleSettings from '../components/editor/SampleSettings';
 import SizeSettings from '../components/editor/SizeSettings';
 import ThicknessSettings from '../components/editor/ThicknessSettings';
 import ToneSettings from '../components/editor/ToneSettings';
+import useBuild from '../components/editor/useBuild';
 import useParamsForm from '../components/editor/useParamsForm';
 import useSizes from '../components/editor/useSizes';
 import ImportSheet from '../components/projects/ImportSheet';
-import { useStore } from '../components/projects/ProjectsProvider';
 
 /** This renders at each keystroke and slider step, so its parts take only what they show, and skip the rest. */
 export default function Editor({ project, navigation }) {
-    const { id, photo, output } = project;
-    const store = useStore();
-    const { form, values: params, inError } = useParamsForm(project);
+    const { id, photo } = project;
+    const { form, values: params, inError, isTyping } = useParamsForm(project);
     const { size, previewSize } = useSizes(photo, params, inError.includes('widthMm'));
     const [{ replacing, fitting }, setDialog] = useState({});
-    const [step, setStep] = useState();
-    const { run, busy, error, clear } = useAction();
+    const { build, dialog: building } = useBuild(project, navigation);
 
     const close = () => setDialog({});
-    const build = useCallback(
-        () =>
-            run(async () => {
-                Keyboard.dismiss();
-                setStep('Mesh');
-                await store.build(id, setStep);
-                navigation.navigate('Files', { id });
-            }),
-        [run, store, id, navigation],
-    );
-
     const obstacle = obstacleToBuild(photo, size, inError);
     return (
         <Screen
             title={project.name}
+            form={form}
+            isTyping={isTyping}
             action={{ icon: 'info', label: 'About', onPress: () => navigation.navigate('About') }}
             footer={<EditorFooter project={project} obstacle={obstacle} navigation={navigation} onBuild={build} />}
         >
-            <EditorLayout preview={<EditorPreview photo={photo} params={params} hidesWidth={!size} />}>
+            <EditorLayout
+                isTyping={isTyping}
+                preview={<EditorPreview photo={photo} params={params} isWidthRefused={!size} />}
+            >
                 <>
                     <SizeSettings
                         form={form}
@@ -65,10 +55,10 @@ export default function Editor({ project, navigation }) {
                 </>
             </EditorLayout>
             {replacing && <ImportSheet replaceId={id} onDone={close} onCancel={close} />}
-            {fitting && <FitHeightDialog photo={photo} onWidth={(mm) => form.set('widthMm', mm)} onClose={close} />}
-            {((busy && output.state !== 'ready') || error) && (
-                <BuildDialog step={step} error={error} onCancel={() => store.cancelBuild(id)} onClose={clear} />
+            {fitting && (
+                <FitHeightDialog photo={photo} onWidth={(widthMm) => form.saveValues({ widthMm })} onClose={close} />
             )}
+            {building && <BuildDialog {...building} />}
         </Screen>
     );
 }

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -8,9 +7,9 @@ import ButtonRow from '../components/common/ButtonRow';
 import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
 import Spinner from '../components/common/Spinner';
-import useAction from '../components/common/useAction';
 import AddButton from '../components/projects/AddButton';
 import DeleteDialog from '../components/projects/DeleteDialog';
+import DuplicateNotice from '../components/projects/DuplicateNotice';
 import EmptyList from '../components/projects/EmptyList';
 import ImportSheet from '../components/projects/ImportSheet';
 import ProjectCard from '../components/projects/ProjectCard';
@@ -22,22 +21,21 @@ import useProjectMenu from '../components/projects/useProjectMenu';
 import pickers from '../device/pickers';
 import { isFull, LIMIT_NOTICE, PROJECT_LIMIT, projectCount } from '../projects/limit';
 import { palette, shared } from '../styles/theme';
-import { explain } from '../utilities/errors';
+import { explain, logCause } from '../utilities/errors';
 
 export default function Projects({ navigation }) {
     const store = useStore();
     const snapshot = useProjects((whole) => whole);
-    const { projects, unreadableIds, saveErrors } = snapshot;
+    const { projects, unreadableIds, saveErrors, duplicateError } = snapshot;
     const [{ importing, renaming, deleting }, setDialog] = useState({});
     const launch = useLaunch((parked) => setDialog({ importing: parked }));
     const taken = projectCount(snapshot);
     const atLimit = isFull(snapshot);
-    const duplicating = useAction(`${taken} ${useIsFocused()}`);
 
     // Whatever is new arrives at the top: a notice, a copy, or the project that was changed last.
     const list = useRef();
     const newestId = projects[0]?.id;
-    const error = duplicating.error ?? Object.values(saveErrors).find(Boolean);
+    const error = duplicateError ?? Object.values(saveErrors).find(Boolean);
     useEffect(() => {
         list.current?.scrollTo({ y: 0 });
     }, [newestId, error]);
@@ -47,11 +45,12 @@ export default function Projects({ navigation }) {
     const addExample = () => setDialog({ importing: { isExample: true, pick: pickers.example } });
     function open(id) {
         close();
+        store.forgetDuplicateError();
         navigation.navigate('Editor', { id });
     }
     const showMenu = useProjectMenu(atLimit, {
         Rename: (project) => setDialog({ renaming: project }),
-        Duplicate: ({ id }) => duplicating.run(() => store.duplicate(id)),
+        Duplicate: ({ id }) => store.duplicate(id).catch(logCause),
         Delete: (project) => setDialog({ deleting: project }),
     });
 
@@ -77,9 +76,7 @@ export default function Projects({ navigation }) {
                                 </ButtonRow>
                             </Notice>
                         ))}
-                        {duplicating.error && (
-                            <Notice {...explain(duplicating.error, 'The project could not be duplicated')} />
-                        )}
+                        <DuplicateNotice />
                         {projects.map((project) => (
                             <SaveNotice key={project.id} project={project} />
                         ))}
@@ -88,7 +85,7 @@ export default function Projects({ navigation }) {
                                 key={project.id}
                                 project={project}
                                 onOpen={() => open(project.id)}
-                                onMenu={() => showMenu(project)}
+                                onMenu={(press) => showMenu(project, press)}
                             />
                         ))}
                         {taken === 0 && <EmptyList onNew={addProject} onExample={addExample} />}

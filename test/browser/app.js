@@ -46,7 +46,7 @@ export function drive(page) {
         },
         /** The action sheet ignores a choice until it has slid in, so this taps until it has gone. */
         async chooseInMenu(name) {
-            const menu = page.getByRole('dialog').filter({ has: app.button('Rename') });
+            const menu = app.button('Rename').locator('xpath=ancestor::*[count(.//*[@role="button"]) > 3][1]');
             await menu.waitFor();
             await expect(async () => {
                 if (await menu.isVisible()) await menu.getByRole('button', { name }).click({ timeout: 2000 });
@@ -86,6 +86,14 @@ export function drive(page) {
             const file = (ending) => Buffer.from(entries[names.find((each) => each.endsWith(ending))]);
             return { name, bytes, names, file, settings: JSON.parse(file('.json')) };
         },
+        /** Holds up all saving, as slow storage would, until the returned function is called. */
+        async holdStorage() {
+            await page.evaluate(
+                () => void navigator.locks.request('projects', () => new Promise((go) => (window.go = go))),
+            );
+            await page.waitForFunction(() => window.go);
+            return () => page.evaluate(() => (window.go(), delete window.go));
+        },
         /** The paths in the app's file store. */
         storedPaths: () =>
             page.evaluate(async () => {
@@ -98,20 +106,26 @@ export function drive(page) {
     return app;
 }
 
-/** Every test starts on a fresh install, and fails on an uncaught error or a request beyond the app's own files. */
+/** Every test fails on an uncaught error or a request beyond the app's own files. With `app` it starts on a fresh install. */
 export const test = base.extend({
-    app: async ({ context, page, baseURL }, run) => {
-        const faults = [];
-        context.on('weberror', (fault) => faults.push(fault.error().message));
-        context.on('request', (request) => {
-            const isOwn = [`${baseURL}/`, 'data:', 'blob:'].some((start) => request.url().startsWith(start));
-            if (!isOwn || request.method() !== 'GET') faults.push(request.url());
-        });
+    faults: [
+        async ({ context, baseURL }, run) => {
+            const faults = [];
+            context.on('weberror', (fault) => faults.push(fault.error().message));
+            context.on('request', (request) => {
+                const isOwn = [`${baseURL}/`, 'data:', 'blob:'].some((start) => request.url().startsWith(start));
+                if (!isOwn || request.method() !== 'GET') faults.push(request.url());
+            });
+            await run(faults);
+            expect(faults).toEqual([]);
+        },
+        { auto: true },
+    ],
+    app: async ({ page }, run) => {
         await page.goto('/');
         const app = drive(page);
         await app.text('0/12').waitFor();
         await run(app);
-        expect(faults).toEqual([]);
     },
 });
 

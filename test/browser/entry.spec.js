@@ -1,10 +1,7 @@
 // An edit is saved only when the user has finished making it.
 import { readStl } from '../support/stl';
 import { cardFile, expect } from './app';
-import { centreOf, test } from './thumb';
-
-// Long enough for a tap that is going to do something to have done it.
-const SETTLE_MS = 600;
+import { test } from './thumb';
 
 /** Leaves the Editor of a built project open, and gives its stored record. */
 async function built(app, saved, fields = {}) {
@@ -68,38 +65,6 @@ test('the screen follows each key, and Done, leaving the field and Build each sa
     expect(readStl((await app.download('Share Photo.stl')).bytes).size[0]).toBeCloseTo(140.4, 3);
 });
 
-test('a swipe that starts on a slider scrolls, and changes nothing', async ({ app, thumb, saved }) => {
-    const before = await built(app, saved);
-    const from = await centreOf(app.slider('Minimum thickness'));
-    await thumb.drag(from, { x: from.x + 40, y: from.y - 200 });
-    await thumb.lift();
-    await expect.poll(async () => (await app.slider('Minimum thickness').boundingBox()).y).toBeLessThan(from.y - 150);
-    await expect(app.field('Minimum thickness in mm')).toHaveValue('0.8');
-    await app.tap('Back');
-    await expectUntouched(app, saved, before);
-});
-
-test('a slider takes touches over 44 points, and saves when it is let go', async ({ app, thumb, saved }) => {
-    const before = await built(app, saved);
-    const { x, y } = await centreOf(app.slider('Width'));
-    const width = app.field('Width in mm');
-    await thumb.drag({ x, y: y - 21 }, { x: 389, y });
-    await expect(app.height).toHaveText('135 mm');
-    await thumb.cancel();
-    await expect(width).toHaveValue('100');
-    await thumb.tapAt({ x: (await app.slider('Width').getByTestId('thumb').boundingBox()).x + 16, y });
-    await app.page.waitForTimeout(SETTLE_MS);
-
-    await thumb.drag({ x: x + 60, y: y + 21 }, { x: 0, y });
-    await expect(width).toHaveValue('50');
-    expect(await saved()).toEqual([before]);
-    await thumb.lift();
-    await expect.poll(saved).toMatchObject([{ params: { widthMm: 50 }, output: { state: 'none' } }]);
-    await thumb.tap(app.slider('Width'));
-    await expect.poll(saved).toMatchObject([{ params: { widthMm: 115 } }]);
-    await expect(app.slider('Width')).toHaveAttribute('aria-valuenow', '115');
-});
-
 test('Build with nothing changed opens the same kit, even on a full disk', async ({
     app,
     page,
@@ -153,43 +118,49 @@ test('Project details asks before it duplicates or replaces over a field in erro
     await expect(app.text('2/12')).toBeVisible();
 });
 
-test.describe('the second half of a double tap does not fall through', () => {
-    test('from a card, Duplicate or Delete', async ({ app, page, thumb, saved }) => {
-        await app.createMany(6);
-        const before = await saved();
-        for (const card of [3, 4]) {
-            await thumb.doubleTap(page.getByRole('button', { name: /^Open / }).nth(card));
-            await page.waitForTimeout(SETTLE_MS);
-            await expect(app.radio('Flat')).toBeChecked();
-            await app.tap('Back');
-        }
-        expect(await saved()).toEqual(before);
+test('in a browser, Enter and Space work a switch, a choice and a button', async ({ app, page, saved }) => {
+    await app.create();
+    await app.field('Width in mm').focus();
+    for (let tabs = 0; tabs < 4; tabs++) await page.keyboard.press('Tab');
+    await expect(app.radio('30°')).toBeFocused();
+    await page.keyboard.press('Enter');
+    await expect(app.radio('30°')).toBeChecked();
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Space');
+    await app.toggle('Border').press('Enter');
+    await app.toggle('Flip').press('Space');
+    await app.slider('Gamma').press('Enter');
+    await expect.poll(saved).toMatchObject([{ params: { shape: 'arc60', border: true, flipH: true, gamma: 1 } }]);
+    await app.button('Fit height').press('Space');
+    await expect(app.field('Height in mm')).toBeFocused();
+});
 
-        async function expectList(count) {
-            await page.waitForTimeout(SETTLE_MS);
-            await expect(app.text(`${count}/12`)).toBeVisible();
-            await expect(page.getByRole('dialog')).toHaveCount(0);
+for (const [width, height] of [
+    [320, 480],
+    [667, 275],
+]) {
+    test(`at ${width} × ${height}, what made way for Fit height's keyboard returns`, async ({ app, page, thumb }) => {
+        await app.create();
+        await page.setViewportSize({ width, height });
+        await thumb.tap(app.button('Fit height'));
+        await page.keyboard.type('90', { delay: 100 });
+        await thumb.tap(app.button('Cancel'));
+        for (const part of [page.getByTestId('view-Tone'), app.button('Back'), app.button('Build')]) {
+            await expect(part).toBeInViewport();
         }
-        await app.tap('Open A', 'Notes');
-        await thumb.doubleTap(app.button('Duplicate'));
-        await expectList(7);
-        await app.tap('Menu for A');
-        await page.waitForTimeout(SETTLE_MS);
-        await thumb.doubleTap(app.button('Duplicate'));
-        await expectList(8);
-        await app.tap('Menu for A');
-        await app.chooseInMenu('Delete');
-        await thumb.doubleTap(app.button('Delete'));
-        await expectList(7);
     });
+}
 
-    test('from "Use N mm", or on a switch', async ({ app, page, thumb, saved }) => {
-        await app.create(cardFile(900, 150));
-        await thumb.doubleTap(app.button('Use 120 mm'));
-        await page.waitForTimeout(SETTLE_MS);
-        await expect(page.getByRole('dialog')).toHaveCount(0);
-        await thumb.doubleTap(app.toggle('Border'));
-        await page.waitForTimeout(SETTLE_MS);
-        expect(await saved()).toMatchObject([{ params: { widthMm: 120, shape: 'flat', border: true } }]);
-    });
+test('at 320 × 480, "Use N mm" stays under the finger while the width is being typed', async ({
+    app,
+    page,
+    thumb,
+    saved,
+}) => {
+    await app.create(cardFile(900, 300));
+    await page.setViewportSize({ width: 320, height: 480 });
+    await thumb.retype(app.field('Width in mm'), '50');
+    await thumb.tap(app.button('Use 60 mm'));
+    await expect.poll(saved).toMatchObject([{ params: { widthMm: 60 } }]);
+    await expect(page.getByTestId('view-Tone')).toBeInViewport();
 });

@@ -6,7 +6,7 @@ async function dragWidthTo(app, share) {
     await app.slider('Width').hover();
     const { x, y, width, height } = await app.slider('Width').boundingBox();
     await app.page.mouse.down();
-    await app.page.mouse.move(x + 10 + share * (width - 20), y + height / 2, { steps: 3 });
+    await app.page.mouse.move(x + share * width, y + height / 2, { steps: 3 });
 }
 
 test('the height follows typing and the slider live, on a preview in true proportion', async ({ app, page }) => {
@@ -37,11 +37,12 @@ test('the height follows typing and the slider live, on a preview in true propor
 test('the valid widths show in words and on the slider, and one tap reaches the nearest', async ({ app, page }) => {
     await app.create(cardFile(900, 300));
     await expect(app.text('60–180 mm for this photo')).toBeVisible();
-    const [band, slider] = [
+    await app.field('Width in mm').fill('60');
+    const [band, thumb] = [
         await page.getByTestId('valid-band').boundingBox(),
-        await app.slider('Width').boundingBox(),
+        await app.slider('Width').getByTestId('thumb').boundingBox(),
     ];
-    expect((band.x + 3 - slider.x - 10) / (slider.width - 20)).toBeCloseTo(10 / 130, 2);
+    expect(band.x + 3).toBeCloseTo(thumb.x + thumb.width / 2, 0);
 
     await app.field('Width in mm').fill('59.9');
     await expect(app.text('Adjust width: height 19.97 mm out of range')).toBeVisible();

@@ -5,12 +5,22 @@ const MOVES = 12;
 // A finger that lifts while moving is a fling, and Chromium drops the tap that stops one.
 const REST_MS = 300;
 
+/** Long enough for a tap that is going to do something to have done it. */
+export const SETTLE_MS = 600;
+
 export async function centreOf(locator) {
     await locator.scrollIntoViewIfNeeded();
     // Waits until nothing covers it, without pressing it.
     await locator.hover();
     const { x, y, width, height } = await locator.boundingBox();
     return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** The centre of a slider's thumb. */
+export async function thumbOf(slider) {
+    const { y } = await centreOf(slider);
+    const { x, width } = await slider.getByTestId('thumb').boundingBox();
+    return { x: x + width / 2, y };
 }
 
 async function thumbFor(page) {
@@ -21,15 +31,22 @@ async function thumbFor(page) {
         /** As when the system takes the touch for a gesture of its own. */
         cancel: () => send('touchCancel'),
         /** The finger comes to rest, and stays down. */
-        async drag(from, to) {
-            await send('touchStart', from);
-            for (let i = 1; i <= MOVES; i++) {
-                const along = (axis) => from[axis] + ((to[axis] - from[axis]) * i) / MOVES;
-                await send('touchMove', { x: along('x'), y: along('y') });
+        async drag(...path) {
+            await send('touchStart', path[0]);
+            for (const [leg, to] of path.slice(1).entries()) {
+                for (let i = 1; i <= MOVES; i++) {
+                    const along = (axis) => path[leg][axis] + ((to[axis] - path[leg][axis]) * i) / MOVES;
+                    await send('touchMove', { x: along('x'), y: along('y') });
+                }
             }
             await page.waitForTimeout(REST_MS);
         },
-        tapAt: (point) => send('touchStart', point).then(thumb.lift),
+        /** The finger may slip to `slippedTo` before it lifts. */
+        async tapAt(point, slippedTo) {
+            await send('touchStart', point);
+            if (slippedTo) await send('touchMove', slippedTo);
+            await thumb.lift();
+        },
         tap: async (locator) => thumb.tapAt(await centreOf(locator)),
         async doubleTap(locator) {
             const point = await centreOf(locator);

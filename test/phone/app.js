@@ -1,6 +1,6 @@
 // Drives the whole app under a phone preset, by the controls' accessible names.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { AppState, Dimensions } from 'react-native';
 
 import App from '../../App';
 import device from '../../src/device';
@@ -20,6 +20,9 @@ export async function tap(...names) {
         await finishWork();
     }
 }
+
+export const setAppState = (state) =>
+    act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
 
 export const layOut = (mode) =>
     fireEvent(screen.getByTestId(`view-${mode}`), 'layout', { nativeEvent: { layout: { width: 380, height: 260 } } });

@@ -1,10 +1,11 @@
+import { useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette } from '../../styles/theme';
 import AppText from './AppText';
 import FormScroll from './FormScroll';
-import TapShield from './TapShield';
+import TapShield, { shieldScreen } from './TapShield';
 import useKeyboardSqueeze from './useKeyboardSqueeze';
 import useLayout from './useLayout';
 
@@ -12,12 +13,14 @@ import useLayout from './useLayout';
  * Shown for as long as it is mounted. `buttons` stay in view while the rest scrolls, unless the keyboard needs their
  * room. `onDismiss` is Android's back button, and Escape on the web.
  */
-export default function Dialog({ title, buttons, onDismiss, children }) {
+export default function Dialog({ title, buttons, isTyping, onDismiss, children }) {
     const { top, bottom } = useSafeAreaInsets();
     const { isSideways } = useLayout();
-    const { isSqueezed, onLayout } = useKeyboardSqueeze();
+    const { isSqueezed, onLayout } = useKeyboardSqueeze(isTyping);
     const margins = { marginTop: top + 6, marginBottom: isSqueezed ? 6 : bottom + 6 };
     const isLow = isSideways || isSqueezed;
+    useLayoutEffect(() => shieldScreen, []);
+
     return (
         <Modal
             transparent

@@ -1,53 +1,42 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { fonts, palette, shared, TOUCH } from '../../styles/theme';
 import AppText from './AppText';
 import { useKeepInView } from './FormScroll';
-import { focusedField } from './useKeyboardSqueeze';
 import useLayout from './useLayout';
 
 /**
- * A labelled text field, with its error beneath. `form` is from useEntryForm, or just a `control` and `parsers` where
- * a button does the saving. A `compact` field sits beside its label. A `multiline` one saves as it is typed.
+ * A labelled text field of a `form` from useEntryForm, with its error beneath. It shows `value` unless it has a draft.
+ * A `compact` field sits beside its label. A `multiline` one saves as it is typed.
  */
-export default function Field({ form, name, label, hint, unit, compact, multiline, ...inputProps }) {
+export default function Field({ form, name, value, label, hint, unit, compact, multiline, ...inputProps }) {
     const box = useRef();
     const keepInView = useKeepInView();
     const { isSideways } = useLayout();
-    const rules = { validate: (text) => form.parsers[name](text).error };
-    const { field, fieldState } = useController({ control: form.control, name, rules });
+    const { value: draft } = useController({ control: form.control, name }).field;
+    const { text, error } = draft ?? { text: String(value) };
 
-    // A field that goes while it has the focus is never blurred.
-    useEffect(() => {
-        const view = box.current;
-        return () => focusedField.get() === view && focusedField.set(null);
-    }, []);
-
-    function setFocus(view) {
-        focusedField.set(view);
-        keepInView(view);
+    function focus() {
+        form.setTyping(true);
+        keepInView(box);
     }
 
-    function type(text) {
-        field.onChange(text);
-        form.enter?.(name);
-        if (multiline) form.end();
+    function type(typed) {
+        keepInView(box);
+        form.draftTyped(name, typed);
+        if (multiline) form.saveTyped();
     }
 
     function leave() {
-        if (focusedField.get() === box.current) setFocus(null);
-        form.end?.();
+        form.setTyping(false);
+        keepInView(null);
+        form.saveTyped();
     }
 
     return (
-        <View
-            ref={box}
-            collapsable={false}
-            style={styles.stack}
-            onLayout={() => focusedField.get() === box.current && keepInView(box.current)}
-        >
+        <View ref={box} collapsable={false} style={styles.stack}>
             <View style={compact ? shared.row : styles.stack}>
                 <View style={compact && shared.fill}>
                     <AppText>{unit ? `${label} (${unit})` : label}</AppText>
@@ -55,8 +44,8 @@ export default function Field({ form, name, label, hint, unit, compact, multilin
                 </View>
                 <TextInput
                     aria-label={unit ? `${label} in ${unit}` : label}
-                    aria-invalid={fieldState.invalid}
-                    value={field.value}
+                    aria-invalid={Boolean(error)}
+                    value={text}
                     multiline={multiline}
                     returnKeyType={multiline ? undefined : 'done'}
                     // Held sideways, Android would otherwise cover the field and its error with an editor of its own.
@@ -66,18 +55,18 @@ export default function Field({ form, name, label, hint, unit, compact, multilin
                         styles.input,
                         compact && styles.compact,
                         multiline && [styles.tall, isSideways && styles.lessTall],
-                        fieldState.invalid && styles.invalid,
+                        error && styles.invalid,
                     ]}
-                    onFocus={() => setFocus(box.current)}
+                    onFocus={focus}
                     onChangeText={type}
-                    onSubmitEditing={form.end}
+                    onSubmitEditing={form.saveTyped}
                     onBlur={leave}
                     {...inputProps}
                 />
             </View>
-            {fieldState.error && (
+            {error && (
                 <AppText kind="error" role="alert" aria-live="polite">
-                    {fieldState.error.message}
+                    {error}
                 </AppText>
             )}
         </View>

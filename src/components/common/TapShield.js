@@ -4,22 +4,26 @@ import { StyleSheet, View } from 'react-native';
 import { TOUCH } from '../../styles/theme';
 import { createObservable } from '../../utilities/observable';
 
-export const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_MS = 400;
 
+// One for the whole app, since a tap in one window must be shielded in the next.
 const covered = createObservable(null);
 let lifting;
 
-/** Covers the place of a tap for a moment, or the whole screen if that place is not known. */
-export function shieldFromSecondTap(tap) {
-    const around = tap && { left: tap.pageX - TOUCH, top: tap.pageY - TOUCH, width: 2 * TOUCH, height: 2 * TOUCH };
-    covered.set(around ?? StyleSheet.absoluteFill);
+function cover(area) {
+    covered.set(area);
     clearTimeout(lifting);
     lifting = setTimeout(() => covered.set(null), DOUBLE_TAP_MS);
 }
 
+export const shieldAround = ({ x, y }) =>
+    cover({ left: x - TOUCH, top: y - TOUCH, width: 2 * TOUCH, height: 2 * TOUCH });
+
+export const shieldScreen = () => cover(StyleSheet.absoluteFill);
+
 /**
- * A tap often puts another control under the finger: a new screen, a dialog, or what was behind one. This takes the
- * second half of a double tap in its place. The app has one on top, and so does each dialog, being a window of its own.
+ * Takes, for a moment, a tap that was meant for what has just gone: the second half of a double tap, or a Cancel that
+ * came as its dialog closed. The app has one on top, and so does each dialog, being a window of its own.
  */
 export default function TapShield() {
     const area = useSyncExternalStore(covered.subscribe, covered.get);

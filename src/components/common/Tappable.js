@@ -1,17 +1,41 @@
-import { Pressable } from 'react-native';
+import { createContext, useContext } from 'react';
+import { Keyboard, Platform, Pressable, TextInput } from 'react-native';
 
 import { shared } from '../../styles/theme';
-import { shieldFromSecondTap } from './TapShield';
-import { endEntries } from './useEntryForm';
+import { shieldAround } from './TapShield';
+
+/** The form of the screen that a control is on, if it has one. */
+export const ScreenForm = createContext(null);
+
+/** Where a press landed, as { x, y }. A key or a screen reader presses at no place. */
+export function placeOf(event) {
+    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+    return x ? { x, y } : undefined;
+}
 
 /** A button unless told otherwise. It ends any entry, counts a double tap once, and dims when pressed or disabled. */
 export default function Tappable({ style, disabled = false, dimsWhenPressed = true, onPress, ...props }) {
+    const form = useContext(ScreenForm);
+
     function press(event) {
-        // A key or a screen reader presses at no place.
-        if (event?.nativeEvent.pageX) shieldFromSecondTap(event.nativeEvent);
-        endEntries();
+        const place = placeOf(event);
+        if (place) shieldAround(place);
+        // The field's own blur would come too late for what the press does.
+        form?.saveTyped();
+        Keyboard.dismiss();
         onPress(event);
     }
+
+    const forBrowsers = Platform.OS === 'web' && {
+        // A browser blurs a field as a press starts, and the room which that frees would move this control away.
+        onMouseDown: (event) => TextInput.State.currentlyFocusedField() && event.preventDefault(),
+        // Only a button takes Space by itself.
+        onKeyDown(event) {
+            if (event.key !== ' ' || !props.role) return;
+            event.preventDefault();
+            if (!event.repeat) press(event);
+        },
+    };
 
     return (
         <Pressable
@@ -19,6 +43,7 @@ export default function Tappable({ style, disabled = false, dimsWhenPressed = tr
             disabled={disabled}
             style={({ pressed }) => [style, pressed && dimsWhenPressed && shared.pressed, disabled && shared.disabled]}
             onPress={press}
+            {...forBrowsers}
             {...props}
         />
     );

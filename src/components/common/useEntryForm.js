@@ -1,95 +1,78 @@
-// The screen follows every keystroke and slider step, but a value is saved only when its entry ends. So the 60 on the
-// way to a mistyped 600 is never saved, and never clears a kit.
-import { useEffect, useMemo, useRef } from 'react';
+// A field shows its draft if it has one, and otherwise its saved value. The form keeps no other copy of a value, so the
+// screen cannot differ from the record once the drafts are gone. The screen follows every key and slider step through
+// them, while the 60 on the way to a mistyped 600 is never saved, and never clears a kit.
+import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { AppState } from 'react-native';
 
-const endings = new Set();
+/** A draft is its `text`, and that text's `value` or `error`. Only the methods that are named `save…` save. */
+function createForm({ control, getValues, setValue }, parsers, save, setTyping) {
+    const dropDraft = (name) => getValues(name) && setValue(name, null);
 
-/** Every button calls this before it acts, because on a phone a button does not blur a field. */
-export const endEntries = () => endings.forEach((end) => end());
-
-const textsOf = (saved, parsers) => Object.fromEntries(Object.keys(parsers).map((name) => [name, String(saved[name])]));
-
-/** The values of those `texts` that parse. */
-function valuesIn(texts, parsers, names = Object.keys(parsers)) {
-    const results = names.map((name) => [name, parsers[name](texts[name])]);
-    return Object.fromEntries(results.filter(([, { error }]) => !error).map(([name, { value }]) => [name, value]));
-}
-
-function createForm({ control, getValues, setValue }, parsers, save) {
-    const entered = new Set();
-    const show = (name, value) => setValue(name, String(value), { shouldValidate: true });
-
-    /** Opens an entry. A slider gives its `value`; a field has set its own text. */
-    function enter(name, value) {
-        if (value !== undefined) show(name, value);
-        entered.add(name);
-    }
-
-    /** Saves what was entered. A field in error keeps its text, and the value from before stays saved. */
-    function end() {
-        const values = valuesIn(getValues(), parsers, [...entered]);
-        entered.clear();
+    /** Ends every entry, and saves what was typed together with `changes`. A refused text stays, with its error. */
+    function saveTypedAnd(changes) {
+        const values = {};
+        for (const name of Object.keys(parsers)) {
+            const draft = getValues(name);
+            if (!draft || (draft.error && !(name in changes))) continue;
+            // A drag is no choice until it is let go.
+            if (!draft.isDragged) values[name] = draft.value;
+            dropDraft(name);
+        }
+        Object.assign(values, changes);
         if (Object.keys(values).length > 0) save(values);
     }
 
     return {
         control,
-        parsers,
-        save,
-        enter,
-        end,
-        textOf: getValues,
-        /** A whole entry in one step. */
-        set(name, value) {
-            enter(name, value);
-            end();
+        setTyping,
+        dropDraft,
+        draftTyped: (name, text) => setValue(name, { text, ...parsers[name](text) }),
+        draftDragged(name, value) {
+            const draft = getValues(name);
+            if (!draft?.isDragged || draft.value !== value)
+                setValue(name, { text: String(value), value, isDragged: true });
         },
-        /** Drops any entry, and shows `value`. */
-        revert(name, value) {
-            entered.delete(name);
-            show(name, value);
+        saveValues: saveTypedAnd,
+        saveTyped: () => saveTypedAnd({}),
+        saveDragged(name) {
+            const draft = getValues(name);
+            if (draft?.isDragged) saveTypedAnd({ [name]: draft.value });
         },
     };
 }
 
 /**
- * A form of text fields over `saved` values. `parsers` has each field's parser by name, and `save` takes some values;
- * neither may change. Gives the `form`, the `values` to show, and the names of the fields `inError`.
+ * A form over `saved` values. `parsers` has each field's parser by name, and `save` takes some values; neither may
+ * change. Gives the `form`, the `values` to show, the names of the fields `inError`, and whether the user `isTyping`.
  */
 export default function useEntryForm(saved, parsers, save) {
-    const { control, getValues, setValue } = useForm({ mode: 'onChange', defaultValues: textsOf(saved, parsers) });
+    const { control, getValues, setValue } = useForm();
+    const [isTyping, setTyping] = useState(false);
     const form = useMemo(
-        () => createForm({ control, getValues, setValue }, parsers, save),
+        () => createForm({ control, getValues, setValue }, parsers, save, setTyping),
         [control, getValues, setValue, parsers, save],
     );
 
-    // Unmounting is the end of Back, the back gesture and Android's back button.
+    // Unmounting is the end of the back gesture and of Android's back button.
     useEffect(() => {
-        const subscription = AppState.addEventListener('change', (state) => state !== 'active' && form.end());
-        endings.add(form.end);
+        const subscription = AppState.addEventListener('change', (state) => state !== 'active' && form.saveTyped());
         return () => {
             subscription.remove();
-            endings.delete(form.end);
-            form.end();
+            form.saveTyped();
         };
     }, [form]);
 
-    // A field keeps whatever is typed until its saved value is changed from elsewhere, as by another browser tab.
-    const seen = useRef(saved);
-    useEffect(() => {
-        for (const [name, parse] of Object.entries(parsers)) {
-            const isChanged = saved[name] !== seen.current[name];
-            if (isChanged && saved[name] !== parse(getValues(name)).value) form.revert(name, saved[name]);
+    const drafts = useWatch({ control });
+    const shown = useMemo(() => {
+        const values = { ...saved };
+        const inError = [];
+        for (const name of Object.keys(parsers)) {
+            if (drafts[name]?.error) inError.push(name);
+            else if (drafts[name]) values[name] = drafts[name].value;
         }
-        seen.current = saved;
-    }, [saved, parsers, getValues, form]);
+        return { values, inError };
+    }, [saved, parsers, drafts]);
 
-    const texts = useWatch({ control });
-    return useMemo(() => {
-        const valid = valuesIn(texts, parsers);
-        const inError = Object.keys(parsers).filter((name) => !(name in valid));
-        return { form, values: { ...saved, ...valid }, inError };
-    }, [form, saved, texts, parsers]);
+    return { form, isTyping, ...shown };
 }

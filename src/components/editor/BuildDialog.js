@@ -9,7 +9,7 @@ import Dialog from '../common/Dialog';
 import Icon from '../common/Icon';
 import Notice from '../common/Notice';
 
-export default function BuildDialog({ step, error, onCancel, onClose }) {
+export default function BuildDialog({ step = BUILD_STEPS[0], error, onCancel, onClose }) {
     const stepNow = BUILD_STEPS.indexOf(step);
     if (error) {
         return (

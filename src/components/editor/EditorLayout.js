@@ -12,9 +12,9 @@ const LEAST_ROOM_FOR_BOTH = 300;
  * The preview stays in view while the settings scroll: above them, or beside them on a phone held sideways. It makes
  * way when the keyboard leaves too little room. Each child is a column of settings on a tablet.
  */
-export default function EditorLayout({ preview, children }) {
+export default function EditorLayout({ preview, isTyping, children }) {
     const { isTablet, isWide, isSideways } = useLayout();
-    const { isSqueezed, onLayout } = useKeyboardSqueeze(LEAST_ROOM_FOR_BOTH);
+    const { isSqueezed, onLayout } = useKeyboardSqueeze(isTyping, LEAST_ROOM_FOR_BOTH);
 
     return (
         <View style={[shared.fill, isSideways && styles.across]} onLayout={onLayout}>

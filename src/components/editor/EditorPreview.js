@@ -7,17 +7,17 @@ import usePreview from '../model/usePreview';
 import useModelRotation from '../model/useModelRotation';
 
 /** The Tone picture, joined on a tablet by the model and the section side by side. */
-export default function EditorPreview({ photo, params, hidesWidth }) {
+export default function EditorPreview({ photo, params, isWidthRefused }) {
     const { isTablet, isWide } = useLayout();
     const preview = usePreview({ photo, params });
     const rotation = useModelRotation();
     return (
         <View style={[shared.fill, isWide && styles.across]}>
-            <ModelView mode="Tone" preview={preview} hidesWidth={hidesWidth} />
+            <ModelView mode="Tone" preview={preview} isWidthRefused={isWidthRefused} />
             {isTablet && (
                 <View style={[styles.across, isWide ? styles.double : shared.fill]}>
                     <ModelView mode="Solid" preview={preview} rotation={rotation} />
-                    <ModelView mode="Section" preview={preview} hidesWidth={hidesWidth} />
+                    <ModelView mode="Section" preview={preview} isWidthRefused={isWidthRefused} />
                 </View>
             )}
         </View>

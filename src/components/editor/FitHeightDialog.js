@@ -1,29 +1,44 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useMemo, useState } from 'react';
 
-import { exactHeightLabel, heightAt, validHeights } from '../../engine/sizing';
+import { exactHeightLabel, heightAt, validHeights, widthForHeight } from '../../engine/sizing';
 import { heightParser } from '../../projects/fieldParsers';
 import { mm, mmRange } from '../../utilities/format';
 import AppText from '../common/AppText';
 import ConfirmDialog from '../common/ConfirmDialog';
 import Fact from '../common/Fact';
 import Field from '../common/Field';
+import useEntryForm from '../common/useEntryForm';
 
 /** Finds the width for a height, such as a frame's opening. Height itself is never stored. */
 export default function FitHeightDialog({ photo, onWidth, onClose }) {
-    const parse = heightParser(photo);
-    const { control, handleSubmit } = useForm({ mode: 'onChange', defaultValues: { height: '' } });
-    const { value: widthMm } = parse(useWatch({ control, name: 'height' }));
-    const submit = handleSubmit(({ height }) => {
-        onWidth(parse(height).value);
-        onClose();
-    });
+    const parsers = useMemo(() => ({ height: heightParser(photo) }), [photo]);
+    const [asked, setAsked] = useState({ height: '' });
+    const { form, values, inError, isTyping } = useEntryForm(asked, parsers, setAsked);
+    const widthMm = inError.length === 0 && values.height && widthForHeight(photo, values.height);
+
+    function submit() {
+        if (widthMm) {
+            onWidth(widthMm);
+            onClose();
+        } else if (inError.length === 0) {
+            // Nothing was typed, which the field has not yet had reason to flag.
+            form.draftTyped('height', '');
+        }
+    }
 
     return (
-        <ConfirmDialog title="Fit height" confirmLabel="Set width" onConfirm={submit} onCancel={onClose}>
+        <ConfirmDialog
+            title="Fit height"
+            confirmLabel="Set width"
+            isTyping={isTyping}
+            onConfirm={submit}
+            onCancel={onClose}
+        >
             <Field
                 compact
-                form={{ control, parsers: { height: parse } }}
+                form={form}
                 name="height"
+                value={values.height}
                 label="Height"
                 unit="mm"
                 hint={`${mmRange(validHeights(photo))} for this photo`}

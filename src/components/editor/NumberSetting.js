@@ -19,6 +19,7 @@ function NumberSetting({ form, name, hint, value, step = 0.05, band }) {
                 compact
                 form={form}
                 name={name}
+                value={value}
                 label={label}
                 hint={hint}
                 unit={range.unit}

@@ -1,14 +1,15 @@
 // Built on gesture-handler: the community slider takes a scroll for a drag, and on Android takes touches only on
 // its thin bar.
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { palette, TOUCH } from '../../styles/theme';
 import Tappable from '../common/Tappable';
-import { slideGesture } from './slideGesture';
+import { useDrag, useStillTap } from './sliderTouches';
 
 const THUMB = 20;
+const INSET = TOUCH / 2;
 const STEPS_BY_KEY = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1, Home: -Infinity, End: Infinity };
 const STEPS_BY_ACTION = { decrement: -1, increment: 1 };
 const ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));
@@ -16,7 +17,7 @@ const ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));
 const within = ({ min, max, decimals }, value) => Number(Math.min(max, Math.max(min, value)).toFixed(decimals)) + 0;
 
 function valueAt(x, width, range, step) {
-    const along = ((range.max - range.min) * (x - THUMB / 2)) / (width - THUMB);
+    const along = ((range.max - range.min) * (x - INSET)) / (width - 2 * INSET);
     return within(range, range.min + step * Math.round(along / step));
 }
 
@@ -24,19 +25,14 @@ function valueAt(x, width, range, step) {
 export default function RangeSlider({ form, name, label, range, step, band, value }) {
     const { min, max, unit } = range;
     const [width, setWidth] = useState(0);
-    const slide = useMemo(
-        () => slideGesture(form, name, (x) => valueAt(x, width, range, step)),
-        [form, name, width, range, step],
-    );
     const share = (length) => `${(100 * length) / (max - min)}%`;
-    const stepBy = (steps) => form.set(name, within(range, value + step * steps));
+    const thumbX = INSET + ((width - 2 * INSET) * (value - min)) / (max - min);
+    const save = (chosen) => form.saveValues({ [name]: chosen });
+    const stepBy = (steps) => save(within(range, value + step * steps));
 
-    function tap({ nativeEvent: { locationX, offsetX } }) {
-        const x = locationX ?? offsetX;
-        const thumbX = THUMB / 2 + ((width - THUMB) * (value - min)) / (max - min);
-        // A tap on the thumb would only nudge it.
-        if (Math.abs(x - thumbX) > THUMB) form.set(name, valueAt(x, width, range, step));
-    }
+    const drag = useDrag(form, name, thumbX, (x) => valueAt(x, width, range, step));
+    // A tap on the thumb would only nudge it.
+    const tap = useStillTap((x) => Math.abs(x - thumbX) > TOUCH / 2 && save(valueAt(x, width, range, step)));
 
     function onKeyDown(event) {
         if (!STEPS_BY_KEY[event.key]) return;
@@ -55,7 +51,7 @@ export default function RangeSlider({ form, name, label, range, step, band, valu
     });
 
     return (
-        <GestureDetector gesture={slide} touchAction="pan-y">
+        <GestureDetector gesture={drag} touchAction="manipulation">
             <View
                 collapsable={false}
                 onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}
@@ -67,7 +63,7 @@ export default function RangeSlider({ form, name, label, range, step, band, valu
                     aria-valuetext={unit ? `${value} ${unit}` : String(value)}
                     style={styles.target}
                     dimsWhenPressed={false}
-                    onPress={tap}
+                    {...tap}
                     {...access}
                 >
                     <View style={styles.lane}>
@@ -82,6 +78,7 @@ export default function RangeSlider({ form, name, label, range, step, band, valu
                         </View>
                         <View testID="thumb" style={[styles.thumb, { left: share(value - min) }]} />
                     </View>
+                    <View style={[styles.grip, { left: thumbX - TOUCH / 2 }]} />
                 </Tappable>
             </View>
         </GestureDetector>
@@ -89,7 +86,8 @@ export default function RangeSlider({ form, name, label, range, step, band, valu
 }
 
 const styles = StyleSheet.create({
-    target: { height: TOUCH, justifyContent: 'center', paddingHorizontal: THUMB / 2 },
+    target: { height: TOUCH, justifyContent: 'center', paddingHorizontal: INSET },
+    grip: { height: TOUCH, position: 'absolute', touchAction: 'pan-y', width: TOUCH },
     lane: { height: THUMB, justifyContent: 'center', pointerEvents: 'none' },
     track: { backgroundColor: palette.grey, borderRadius: 2, height: 4, overflow: 'hidden' },
     plainTrack: { backgroundColor: palette.slate },

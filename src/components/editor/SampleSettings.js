@@ -20,7 +20,7 @@ function SampleSettings({ form, samples, size, previewSize }) {
                 label="Samples"
                 options={OPTIONS}
                 value={samples}
-                onChange={(chosen) => form.save({ samples: chosen })}
+                onChange={(chosen) => form.saveValues({ samples: chosen })}
             />
             <Fact label="Export spacing" value={spacing(size)} />
             <AppText kind="small">A spacing of about the nozzle’s width or less looks sharp.</AppText>

@@ -22,14 +22,14 @@ function SizeSettings({ form, photo, widthMm, shape, size, onDialog }) {
 
     function chooseShape(chosen) {
         selectionHaptic();
-        form.save({ shape: chosen });
+        form.saveValues({ shape: chosen });
     }
 
     const problem = (
         <SizeProblem
             photo={photo}
             widthMm={widthMm}
-            onWidth={(nearest) => form.set('widthMm', nearest)}
+            onWidth={(nearest) => form.saveValues({ widthMm: nearest })}
             onReplace={() => onDialog({ replacing: true })}
         />
     );

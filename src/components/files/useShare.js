@@ -1,6 +1,7 @@
 import share from '../../device/share';
 import { KIT_FILES } from '../../kit/fileNames';
 import { explain } from '../../utilities/errors';
+import { placeOf } from '../common/Tappable';
 import useAction from '../common/useAction';
 import { useStore } from '../projects/ProjectsProvider';
 
@@ -11,7 +12,7 @@ export default function useShare(projectId) {
 
     const shareOn = (file) => (press) =>
         run(async () => {
-            const point = { x: press?.nativeEvent.pageX ?? 0, y: press?.nativeEvent.pageY ?? 0 };
+            const point = placeOf(press) ?? { x: 0, y: 0 };
             try {
                 await share.file(file.path, { mimeType: KIT_FILES[file.kind].mimeType, point });
             } catch (failure) {

@@ -6,10 +6,10 @@ import { drawingSvg } from '../../kit/drawing';
 import { sectionPlot } from '../../kit/sectionPlot';
 import { fonts, shared } from '../../styles/theme';
 
-export default function SectionView({ box, preview: { relief, params }, hidesWidth }) {
+export default function SectionView({ box, preview: { relief, params }, isWidthRefused }) {
     // A plot much taller than it is wide would show only spikes.
     const size = { width: box.width, height: Math.min(box.height, box.width) };
-    const plot = sectionPlot(midSection(relief), params, { ...size, fontSize: 13, hidesWidth });
+    const plot = sectionPlot(midSection(relief), params, { ...size, fontSize: 13, isWidthRefused });
     return (
         <View
             accessible

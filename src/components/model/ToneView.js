@@ -19,8 +19,8 @@ const CAPTION_TEXT = { fill: palette.grey, fontFamily: fonts.regular, fontSize: 
 const outlinePath = (points, { scale, outline: { centreX, y } }) =>
     `M${points.map(([x, z]) => `${(centreX + scale * x).toFixed(1)} ${(y + scale * z).toFixed(1)}`).join('L')}Z`;
 
-/** The picture as the thickness gives it, and the panel's outline from above. `hidesWidth` puts dashes for sizes. */
-export default function ToneView({ box, preview, hidesWidth }) {
+/** The picture as the thickness gives it, and the panel's outline from above. A refused width has dashes for sizes. */
+export default function ToneView({ box, preview, isWidthRefused }) {
     const { relief, params, size } = preview;
     const uri = useMemo(() => grayPngUri(reliefPicture(relief, params)), [relief, params]);
     const points = useMemo(() => topOutline(relief, params), [relief, params]);
@@ -30,7 +30,7 @@ export default function ToneView({ box, preview, hidesWidth }) {
     const { x, y, width, height } = layout.frame;
     const footprint = `up to ${roundedUp(size.largestBox.x)} × ${mm(roundedUp(size.largestBox.z))}`;
     const [widthMark, heightMark, outlineMark] = [mm(size.widthMm), heightLabel(size.heightMm), footprint].map(
-        (mark) => (hidesWidth ? '–' : mark),
+        (mark) => (isWidthRefused ? '–' : mark),
     );
     const outlineLabel = layout.isBeside ? ['From above:', outlineMark] : [`From above: ${outlineMark}`];
     // The outer samples lie on the panel's edges, so half of each outer pixel hangs over and is clipped.

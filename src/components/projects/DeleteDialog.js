@@ -8,10 +8,15 @@ import { useStore } from './ProjectsProvider';
 /** A `project` that could not be opened has only its id. */
 export default function DeleteDialog({ project, onDeleted, onCancel }) {
     const store = useStore();
-    const { run, error } = useAction();
+    const { run, busy, error } = useAction();
     const remove = () => run(() => store.remove(project.id).then(onDeleted));
     return (
-        <ConfirmDialog title="Delete project?" confirmLabel="Delete" onConfirm={remove} onCancel={onCancel}>
+        <ConfirmDialog
+            title="Delete project?"
+            confirmLabel="Delete"
+            onConfirm={remove}
+            onCancel={() => busy || onCancel()}
+        >
             <AppText>
                 {project.name ? `“${project.name}”` : 'The project that could not be opened'} and its files will be
                 removed. Your original photo stays as it is.

@@ -1,23 +1,36 @@
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
 
 import { TEXT_PARSERS } from '../../projects/fieldParsers';
 import AppText from '../common/AppText';
 import ConfirmDialog from '../common/ConfirmDialog';
 import Field from '../common/Field';
+import useEntryForm from '../common/useEntryForm';
 import { useStore } from './ProjectsProvider';
 
 export default function RenameDialog({ project, onClose }) {
     const store = useStore();
-    const { control, handleSubmit } = useForm({ mode: 'onChange', defaultValues: { name: project.name } });
-    const save = handleSubmit(({ name }) => {
-        store.edit(project.id, { name: TEXT_PARSERS.name(name).value });
+    // The field saves into this state, and only the button into the project.
+    const [renamed, setRenamed] = useState({ name: project.name });
+    const { form, values, inError, isTyping } = useEntryForm(renamed, TEXT_PARSERS, setRenamed);
+
+    function save() {
+        if (inError.length > 0) return;
+        store.edit(project.id, values);
         onClose();
-    });
+    }
+
     return (
-        <ConfirmDialog title="Rename project" confirmLabel="Save" onConfirm={save} onCancel={onClose}>
+        <ConfirmDialog
+            title="Rename project"
+            confirmLabel="Save"
+            isTyping={isTyping}
+            onConfirm={save}
+            onCancel={onClose}
+        >
             <Field
-                form={{ control, parsers: TEXT_PARSERS }}
+                form={form}
                 name="name"
+                value={values.name}
                 label="Name"
                 autoFocus
                 selectTextOnFocus

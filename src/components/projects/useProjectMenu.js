@@ -3,11 +3,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LIMIT_NOTICE } from '../../projects/limit';
 import { fonts, palette } from '../../styles/theme';
-import { DOUBLE_TAP_MS, shieldFromSecondTap } from '../common/TapShield';
+import { placeOf } from '../common/Tappable';
+import { shieldScreen } from '../common/TapShield';
 
 const OPTIONS = ['Rename', 'Duplicate', 'Delete', 'Cancel'];
-// The sheet is a window that no TapShield covers, and takes choices once it has slid in. So it waits out the rest.
-const SLIDE_IN_MS = 225;
 
 /** Returns a function that opens a project's menu. `actions` has a handler for each option, by its label. */
 export default function useProjectMenu(isFull, actions) {
@@ -16,11 +15,11 @@ export default function useProjectMenu(isFull, actions) {
     const font = { fontFamily: fonts.regular };
 
     function choose(project, choice) {
-        shieldFromSecondTap();
+        shieldScreen();
         actions[OPTIONS[choice]]?.(project);
     }
 
-    const show = (project) =>
+    return (project, press) =>
         showActionSheetWithOptions(
             {
                 title: project.name,
@@ -34,10 +33,9 @@ export default function useProjectMenu(isFull, actions) {
                 messageTextStyle: { ...font, maxWidth: '100%' },
                 titleTextStyle: { fontFamily: fonts.bold, color: palette.charcoal, maxWidth: '100%' },
                 containerStyle: { paddingBottom: bottom },
-                useModal: true,
+                // A window of its own holds a keyboard's focus, but would lie above the shield against a double tap.
+                useModal: !placeOf(press),
             },
             (choice) => choose(project, choice),
         );
-
-    return (project) => setTimeout(() => show(project), DOUBLE_TAP_MS - SLIDE_IN_MS);
 }
