@@ -46,6 +46,12 @@ try {
         permissionsIn(read('android/app/src/debug/AndroidManifest.xml'), { removed: false }).includes('INTERNET'),
     );
 
+    assert.match(manifest, /<application[^>]* android:supportsRtl="false"/);
+    assert.match(
+        /<style name="AppTheme"[^]*?<\/style>/.exec(read('android/app/src/main/res/values/styles.xml'))[0],
+        /name="android:forceDarkAllowed"[^>]*>false</,
+    );
+
     const handled = /android:configChanges="([^"]*)"/.exec(manifest)[1].split('|');
     const settings = ['fontScale', 'fontWeightAdjustment', 'density', 'locale', 'layoutDirection', 'colorMode'];
     assert.deepEqual(
@@ -66,7 +72,9 @@ try {
         delegate,
         /didFinishLaunchingWithOptions[^{]*\{\s+var noBackup[^}]*isExcludedFromBackup = true[^}]*setResourceValues[^}]*reactNativeFactory = factory/,
     );
-    console.log('The manifest, Info.plist and app delegate have the settings that a release needs, and no more.');
+    console.log(
+        'The manifest, theme, Info.plist and app delegate have the settings that a release needs, and no more.',
+    );
 } finally {
     fs.rmSync(copy, { recursive: true, force: true });
 }
