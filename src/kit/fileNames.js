@@ -16,7 +16,7 @@ const LONGEST_STEM = 60;
 const WINDOWS_DEVICES = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
 
 /** Letters and digits of any script stay. Anything else could be a path, or break a URI or a desktop unzipper. */
-function safeStem(name) {
+export function safeStem(name) {
     const words = name.normalize('NFC').match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}_]*/gu) ?? ['lithophane'];
     const stem = clip(words.join('-'), LONGEST_STEM);
     return WINDOWS_DEVICES.test(stem) ? `${stem}-lithophane` : stem;

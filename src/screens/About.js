@@ -18,7 +18,7 @@ export default function About() {
                     </TitledCard>
                 ))}
                 <AppText kind="small">
-                    Lithophane Maker works on this device alone. Nothing leaves it unless you share it.
+                    Lithophane Maker works on this device alone. Nothing leaves it unless you share or save it.
                 </AppText>
             </ScrollView>
         </Screen>

@@ -7,8 +7,10 @@ import ButtonRow from '../components/common/ButtonRow';
 import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
 import FileRow from '../components/files/FileRow';
+import SaveToFolder from '../components/files/SaveToFolder';
 import useShare from '../components/files/useShare';
 import { useStore } from '../components/projects/ProjectsProvider';
+import saveToFolder from '../device/saveToFolder';
 import { whyNoFiles } from '../projects/builds';
 import { shared } from '../styles/theme';
 
@@ -38,6 +40,7 @@ export default function Files({ project, navigation }) {
     const footer = (
         <>
             {problem && <Notice {...problem} />}
+            {saveToFolder && <SaveToFolder project={project} />}
             <ButtonRow>
                 <Button quiet label="Printing notes" onPress={() => navigation.navigate('About')} />
                 <Button label="Share ZIP" onPress={shareOn(zip)} />

@@ -7,26 +7,32 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
 
 import { PathUtilities } from '../../../node_modules/expo-file-system/src/pathUtilities';
+import { documentPath, documentUri, freeName, isDocument, pickedTree } from './provider';
 
 const root = fs.mkdtempSync(path.join(os.tmpdir(), 'lithophane-phone-'));
 
 /**
  * `room` is how many more bytes can be written. `reported` overrides the free space that the system states.
- * `providerStreams` makes the provider hand over pipes, which have no length.
+ * `providerStreams` makes the provider hand over pipes, which have no length. The folder that Android's picker grants
+ * is on a stick, which has its own `stickRoom` and can be pulled out.
  */
 export const disk = {
     root,
     reset() {
         fs.rmSync(root, { recursive: true, force: true });
-        for (const folder of ['documents', 'cache', 'provider'])
+        for (const folder of ['documents', 'cache', 'provider', 'stick'])
             fs.mkdirSync(path.join(root, folder), { recursive: true });
         Object.assign(disk, {
             room: 1e10,
             reported: undefined,
             failsSilently: false,
             providerStreams: false,
+            providerReusesFolders: false,
+            stickRoom: 1e10,
+            isStickOut: false,
             openHandles: 0,
         });
+        Directory.pickDirectoryAsync.mockReset().mockImplementation(async () => new Directory(pickedTree()));
     },
     filesIn: (folder) =>
         fs
@@ -49,10 +55,10 @@ const FULL = {
     android: 'write failed: ENOSPC (No space left on device)',
 };
 
-function append(file, bytes) {
-    const fits = Math.min(bytes.length, disk.room);
+function append(file, bytes, room = 'room') {
+    const fits = Math.min(bytes.length, disk[room]);
     fs.appendFileSync(file, bytes.subarray(0, fits));
-    disk.room -= fits;
+    disk[room] -= fits;
     if (fits < bytes.length && !disk.failsSilently) throw new Error(FULL[Platform.OS]);
 }
 
@@ -62,6 +68,7 @@ class Entry {
     }
     get path() {
         if (Platform.OS === 'android' && /[[\]|]/.test(this.uri)) throw new Error('Illegal character in path');
+        if (isDocument(this.uri)) return path.join(root, disk.isStickOut ? 'gone' : 'stick', documentPath(this.uri));
         return this.uri.startsWith('content://') ? path.join(root, this.uri.slice(10)) : fileURLToPath(this.uri);
     }
     get stats() {
@@ -76,11 +83,20 @@ class Entry {
 }
 
 export class Directory extends Entry {
+    static pickDirectoryAsync = jest.fn();
     get exists() {
         return this.stats?.isDirectory() ?? false;
     }
     create({ idempotent } = {}) {
+        if (isDocument(this.uri)) throw new Error('Directory.create function does not work with SAF content:// uris');
         if (!(idempotent && this.exists)) fs.mkdirSync(this.path);
+    }
+    createDirectory(name) {
+        if (/^\.{0,2}$|[/\\]/.test(name)) throw new Error('child name must be a single path segment');
+        if (!this.exists) throw new Error('directory could not be created');
+        const given = disk.providerReusesFolders ? name : freeName(this.path, name);
+        fs.mkdirSync(path.join(this.path, given), { recursive: true });
+        return new Directory(`${documentUri(`${documentPath(this.uri)}/${given}`)}/`);
     }
     list() {
         return fs
@@ -109,6 +125,12 @@ export class File extends Entry {
     }
     async copy(target) {
         const bytes = await this.bytes();
+        if (isDocument(target.uri)) {
+            if (!target.exists) throw new Error('Destination path does not exist');
+            // The file has its final name from the start, and keeps whatever was written if the copy fails.
+            fs.writeFileSync(path.join(target.path, this.name), '', { flag: 'wx' });
+            return append(path.join(target.path, this.name), bytes, 'stickRoom');
+        }
         target.create();
         if (!this.isPipe) append(target.path, bytes);
     }

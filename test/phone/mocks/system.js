@@ -64,11 +64,9 @@ export function losePick() {
     return () => end(CANCELLED);
 }
 
+export const LOST_LAUNCHER =
+    'Call to function has been rejected.\n→ Caused by: ' +
+    'java.lang.IllegalStateException: Attempting to launch an unregistered ActivityResultLauncher';
+
 /** Android has recreated the activity at some other time. */
-export const unregisterLauncher = () =>
-    launchImageLibraryAsync.mockRejectedValue(
-        new Error(
-            "Call to function 'ExponentImagePicker.launchImageLibraryAsync' has been rejected.\n→ Caused by: " +
-                'java.lang.IllegalStateException: Attempting to launch an unregistered ActivityResultLauncher',
-        ),
-    );
+export const unregisterLauncher = () => launchImageLibraryAsync.mockRejectedValue(new Error(LOST_LAUNCHER));
