@@ -1,5 +1,5 @@
 // Each picker resolves to a source, or to null if the user backed out. A source is
-// { name, statedBytes, open(): { uri, size, read() }, discard() }.
+// { name, statedBytes, open(): { uri, size, read() }, discard() }. Its sheet may close once `discard` has resolved.
 import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
@@ -10,10 +10,16 @@ import { checkFileSize } from '../photo/header';
 import { LEAST_FREE_BYTES, logHidden, needingSpace, PhotoAccessDenied, UserError } from '../utilities/errors';
 import { deleteCacheCopy, isCacheCopy, newCacheFile } from './cache';
 import { writeFile } from './files';
+import { isLauncherLost } from './launcher';
 import { asNoSpace } from './space';
 import storage from './storage';
 
 const INTENT_KEY = 'picking-for';
+
+// iOS's pickers answer while they are still sliding away. A dialog that closes in that time dismisses the picker in
+// place of itself, and stays as a layer that takes every touch.
+const PICKER_LEAVING_MS = 600;
+const pickerLeaving = () => Platform.OS === 'ios' && new Promise((resolve) => setTimeout(resolve, PICKER_LEAVING_MS));
 
 // With these the file arrives as it is. Any other choice recompresses it before the limits are checked.
 const UNALTERED = {
@@ -42,7 +48,7 @@ const lostPick = () =>
     new UserError('No photo arrived', 'Android closed the app while you were choosing. Use Browse files to get it.');
 
 function notHandedOver(cause) {
-    if (/unregistered ActivityResultLauncher/.test(cause.message)) throw stuckLibrary(cause);
+    if (isLauncherLost(cause)) throw stuckLibrary(cause);
     const hint = 'If it is stored in the cloud, download it to this device first.';
     throw asNoSpace(cause, new UserError('The photo could not be opened', hint, { cause }));
 }
@@ -58,6 +64,7 @@ async function copyIn(original, copy) {
 
 function sourceAt(uri, name, statedBytes) {
     let localUri = uri;
+    const leaving = pickerLeaving();
     return {
         name: name ?? '',
         statedBytes,
@@ -71,7 +78,10 @@ function sourceAt(uri, name, statedBytes) {
             const file = new File(localUri);
             return { uri: localUri, size: file.size, read: () => file.bytes().catch(notHandedOver) };
         },
-        discard: () => deleteCacheCopy(localUri),
+        async discard() {
+            deleteCacheCopy(localUri);
+            await leaving;
+        },
     };
 }
 

@@ -19,6 +19,6 @@ export async function preparePhoto(source, { decoder, pace, onProgress }) {
         const copy = await workingCopyFrom(decoded, pace, (done) => onProgress(0.2 + 0.8 * done), orientation);
         return { ...copy, upright: uprightSize(size, orientation), sourceBytes: file.size };
     } finally {
-        source.discard();
+        await source.discard();
     }
 }

@@ -91,3 +91,13 @@ test('the slider stays under the finger though another field was left open', asy
     await thumb.lift();
     await expect.poll(saved).toMatchObject([{ params: { widthMm: 180, gamma: 1.5 } }]);
 });
+
+test("at either end, a thumb is clear of the 40 points that Android's Back gesture takes", async ({ app }) => {
+    await app.create();
+    async function thumbAfter(key) {
+        await app.slider('Width').press(key);
+        return app.slider('Width').getByTestId('thumb').boundingBox();
+    }
+    const [first, last] = [await thumbAfter('Home'), await thumbAfter('End')];
+    expect(Math.min(first.x, 390 - last.x - last.width)).toBeGreaterThanOrEqual(40);
+});

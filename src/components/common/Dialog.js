@@ -1,5 +1,5 @@
-import { useLayoutEffect } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useEffect, useLayoutEffect, useState } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette } from '../../styles/theme';
@@ -7,7 +7,20 @@ import AppText from './AppText';
 import FormScroll from './FormScroll';
 import TapShield, { shieldScreen } from './TapShield';
 import useKeyboardSqueeze from './useKeyboardSqueeze';
+import useKeyboardTop from './useKeyboardTop';
 import useLayout from './useLayout';
+
+const HANDOVER_MS = 50;
+
+/** iOS may show neither of two dialogs that are swapped in one commit, so each lets any other go first. */
+function useHandover() {
+    const [isOwnTurn, setOwnTurn] = useState(Platform.OS !== 'ios');
+    useEffect(() => {
+        const timer = setTimeout(() => setOwnTurn(true), HANDOVER_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return isOwnTurn;
+}
 
 /**
  * Shown for as long as it is mounted. `buttons` stay in view while the rest scrolls, unless the keyboard needs their
@@ -17,12 +30,15 @@ export default function Dialog({ title, buttons, isTyping, onDismiss, children }
     const { top, bottom } = useSafeAreaInsets();
     const { isSideways } = useLayout();
     const { isSqueezed, onLayout } = useKeyboardSqueeze(isTyping);
+    const keyboardTop = useKeyboardTop();
+    const isOwnTurn = useHandover();
     const margins = { marginTop: top + 6, marginBottom: isSqueezed ? 6 : bottom + 6 };
     const isLow = isSideways || isSqueezed;
     useLayoutEffect(() => shieldScreen, []);
 
     return (
         <Modal
+            visible={isOwnTurn}
             transparent
             statusBarTranslucent
             navigationBarTranslucent
@@ -31,7 +47,7 @@ export default function Dialog({ title, buttons, isTyping, onDismiss, children }
             onRequestClose={onDismiss}
         >
             <KeyboardAvoidingView behavior="padding" style={styles.dim}>
-                <View style={styles.room} onLayout={onLayout}>
+                <View style={[styles.room, { maxHeight: keyboardTop }]} onLayout={onLayout}>
                     <View style={[styles.outerStripes, isLow && styles.thin, margins]}>
                         <View style={[styles.innerStripes, isLow && styles.thin]}>
                             <FormScroll style={styles.paper} contentStyle={[styles.content, isLow && styles.tight]}>

@@ -15,11 +15,13 @@ const LEAST_ROOM_FOR_BOTH = 300;
 export default function EditorLayout({ preview, isTyping, children }) {
     const { isTablet, isWide, isSideways } = useLayout();
     const { isSqueezed, onLayout } = useKeyboardSqueeze(isTyping, LEAST_ROOM_FOR_BOTH);
+    const hidesPreview = isSqueezed && !isSideways;
 
     return (
-        <View style={[shared.fill, isSideways && styles.across]} onLayout={onLayout}>
+        <View testID="editor" style={[shared.fill, isSideways && styles.across]} onLayout={onLayout}>
             <View
-                style={[isTablet && !isWide ? shared.fill : styles.lesser, isSqueezed && !isSideways && styles.hidden]}
+                style={[isTablet && !isWide ? shared.fill : styles.lesser, hidesPreview && styles.hidden]}
+                aria-hidden={hidesPreview}
             >
                 {preview}
             </View>
@@ -35,7 +37,8 @@ export default function EditorLayout({ preview, isTyping, children }) {
 const styles = StyleSheet.create({
     across: { flexDirection: 'row' },
     lesser: { flex: 0.66 },
-    hidden: { display: 'none' },
+    // With display: none, iOS would drop the views, and the model's gesture would not find the new ones.
+    hidden: { flex: 0, height: 0, overflow: 'hidden' },
     settings: { gap: 10, padding: 10 },
     column: { gap: 10 },
 });

@@ -9,7 +9,8 @@ import Tappable from '../common/Tappable';
 import { useDrag, useStillTap } from './sliderTouches';
 
 const THUMB = 20;
-const INSET = TOUCH / 2;
+// With the margins of the list and its card, this keeps the thumb out of Android's Back zone: 40 points at each edge.
+const INSET = 30;
 const STEPS_BY_KEY = { ArrowLeft: -1, ArrowDown: -1, ArrowRight: 1, ArrowUp: 1, Home: -Infinity, End: Infinity };
 const STEPS_BY_ACTION = { decrement: -1, increment: 1 };
 const ACTIONS = Object.keys(STEPS_BY_ACTION).map((name) => ({ name }));

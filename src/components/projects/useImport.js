@@ -29,6 +29,7 @@ export default function useImport(replaceId, onDone) {
             if (!source) return;
             const pace = createPace(mounted.current);
             const prepared = await preparePhoto(source, { decoder, pace, onProgress: setProgress });
+            await pace();
             // From here the photo is being saved, and the sheet no longer offers Cancel.
             setProgress(1);
             const name = isExample ? 'Example landscape' : nameFor(source.name);

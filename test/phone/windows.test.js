@@ -1,0 +1,75 @@
+// Dialogs, pickers and the keyboard, which on a phone come and go in their own time.
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { DeviceEventEmitter, Modal, Platform, StyleSheet } from 'react-native';
+
+import { button, finishWork, launchAt, openProject, tap } from './app';
+import { offerPhoto } from './mocks/system';
+
+const PICKER_LEAVES_IN_MS = 500;
+
+const shownDialogs = () =>
+    screen
+        .UNSAFE_queryAllByType(Modal)
+        .filter(({ props }) => props.visible !== false)
+        .map(({ props }) => props['aria-label']);
+
+function stylesAround(element) {
+    const styles = [];
+    for (let view = element; view; view = view.parent) styles.push(StyleSheet.flatten(view.props.style) ?? {});
+    return styles;
+}
+
+test('a dialog keeps clear of a keyboard that was up before it, until that goes', async () => {
+    const keyboard = (event, screenY) => act(() => DeviceEventEmitter.emit(event, { endCoordinates: { screenY } }));
+    await openProject();
+    keyboard('keyboardDidShow', 500);
+    await tap('Fit height');
+    const confirm = await button('Set width');
+    const lowestEdge = () => Math.min(...stylesAround(confirm).map(({ maxHeight = 844 }) => maxHeight));
+    expect(lowestEdge()).toBe(500);
+    keyboard('keyboardDidHide', 844);
+    expect(lowestEdge()).toBe(844);
+});
+
+test('a preview that makes way for the keyboard keeps its native views, which iOS drops for display: none', async () => {
+    await openProject(1180, 820);
+    const solid = screen.getByTestId('view-Solid');
+    fireEvent(screen.getByTestId('editor'), 'layout', { nativeEvent: { layout: { width: 1180, height: 250 } } });
+    fireEvent(screen.getByLabelText('Width in mm'), 'focus');
+    expect(within(screen.getByTestId('editor')).queryByTestId('view-Solid')).toBeNull();
+    expect(screen.getByTestId('view-Solid', { includeHiddenElements: true })).toBe(solid);
+    expect(stylesAround(solid).filter(({ display }) => display === 'none')).toEqual([]);
+});
+
+if (Platform.OS === 'ios') {
+    test.each([
+        ['Photos', launchImageLibraryAsync],
+        ['Browse files', getDocumentAsync],
+    ])('the import sheet outlasts the picker of %s, however small the picture', async (name, picker) => {
+        offerPhoto();
+        const answer = picker.getMockImplementation();
+        let whenPickerHasLeft;
+        picker.mockImplementation((options) => {
+            setTimeout(() => (whenPickerHasLeft = shownDialogs()), PICKER_LEAVES_IN_MS);
+            return answer(options);
+        });
+        await launchAt(390, 844);
+        await tap('New project', name);
+        await button('Build');
+        expect(whenPickerHasLeft).toEqual(['Choose a photo']);
+    });
+
+    test('one dialog has gone before the next appears', async () => {
+        await openProject();
+        await tap('Notes');
+        fireEvent.changeText(screen.getByLabelText('Name'), '');
+        await tap('Replace photo');
+        fireEvent.press(await button('Continue'));
+        expect(shownDialogs()).toEqual([]);
+        await button('Photos');
+        await finishWork();
+        expect(shownDialogs()).toEqual(['Replace photo']);
+    });
+}
