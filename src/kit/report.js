@@ -7,7 +7,7 @@ import { COLUMN_WIDTH, heading, paragraph, table, title, TYPE } from './typesett
 
 const PLOT_BOX = { width: COLUMN_WIDTH, height: 165, fontSize: TYPE.small };
 const FACT_OFFSETS = [0, 135];
-const COUPON_OFFSETS = [0, 38, 104];
+const COUPON_OFFSETS = [0, 42, 116];
 
 /** The PDF's two pages. Each part is a drawing, or the user's text as { name }, which its writer has to wrap. */
 export function reportPages({ name, params }, stats, section) {
@@ -25,19 +25,18 @@ export function reportPages({ name, params }, stats, section) {
             table(modelFacts(params, stats), FACT_OFFSETS),
             heading('Section at mid-height'),
             sectionPlot(section, params, PLOT_BOX),
-            ...UNITS_AND_AXES.paragraphs.map(paragraph),
+            paragraph(UNITS_AND_AXES),
         ],
         [
             title('Thickness coupon'),
             paragraph(`One solid of ${COUPON.steps} steps, each ${mm(COUPON.stepMm)} wide: ${boxSize(couponBox)}.`),
-            heading('Steps along X, and their thickness'),
-            table(steps, COUPON_OFFSETS, { head: ['Step', 'X (mm)', 'mm thick'], groups: 3 }),
-            heading(READING_THE_COUPON.heading),
-            ...READING_THE_COUPON.paragraphs.map(paragraph),
-            heading('Before you print'),
             paragraph(
                 'No print was performed. Print the coupon first, standing up like the model. The print notes in the kit give the slicer settings.',
             ),
+            heading("Each step's place (X) and thickness (Z)"),
+            table(steps, COUPON_OFFSETS, { head: ['Step', 'X (mm)', 'Z (mm)'], groups: 3 }),
+            heading(READING_THE_COUPON.heading),
+            ...READING_THE_COUPON.paragraphs.map(paragraph),
         ],
     ];
 }

@@ -64,7 +64,7 @@ test('acceptance 7: the coupon runs from 0.8 through 1.9 to 3.0 mm', async ({ ap
     const topAt = (step) => Math.max(...vertices.filter(([x]) => x === 5 * step).map(([, , z]) => z));
     expect(size).toEqual([105, 20, 3]);
     expect([0, 10, 20].map(topAt)).toEqual([0.8, 1.9, 3].map(Math.fround));
-    expect((await pdfPages(kit.file('.pdf')))[1]).toMatch(/10 50–55 1\.9 .*geometry only.*No print was performed/);
+    expect((await pdfPages(kit.file('.pdf')))[1]).toMatch(/No print was performed.*10 50–55 1\.9 .*geometry only/);
 });
 
 test('acceptance 8: changing gamma clears the output', async ({ app }) => {

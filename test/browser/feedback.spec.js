@@ -76,7 +76,7 @@ test('a project that cannot be opened can be deleted, after a question', async (
 test('Files leads to the printing notes, and says when its files have gone missing', async ({ app, page }) => {
     await app.create();
     await app.tap('Build', 'Printing notes');
-    await expect(app.text(/^4\. Set the seam position to Rear/)).toBeVisible();
+    await expect(app.text(/^4\. Put the seam at the rear/)).toBeVisible();
     await app.tap('Back', 'Back');
     await page.evaluate(
         async (path) => {

@@ -35,6 +35,18 @@ async function expectReadable(pdf) {
     }
 }
 
+test('no two texts of the report overprint, or run into each other', async ({ page }) => {
+    await page.setContent(reportHtml(reportPages({ name: 'Lake', params: PARAMS }, STATS, SECTION)));
+    const crowded = await page.evaluate(() =>
+        [...document.querySelectorAll('svg')].flatMap((drawing) => {
+            const texts = [...drawing.querySelectorAll('text')].map((text) => [text.textContent, text.getBBox()]);
+            const runsInto = (a, b) => a !== b && Math.abs(a.y - b.y) < 5 && a.x <= b.x && a.x + a.width + 7.4 > b.x;
+            return texts.filter(([, box]) => texts.some(([, other]) => runsInto(box, other))).map(([words]) => words);
+        }),
+    );
+    expect(crowded).toEqual([]);
+});
+
 for (const name of ['<script>document.write("x")</script>', 'W'.repeat(60), '﷽'.repeat(60)]) {
     test(`the phone's HTML prints on two readable pages, named ${name.slice(0, 8)}…`, async ({ page }) => {
         await page.setContent(reportHtml(reportPages({ name, params: PARAMS }, STATS, SECTION)));
@@ -43,7 +55,7 @@ for (const name of ['<script>document.write("x")</script>', 'W'.repeat(60), '﷽
             const pdf = await page.pdf({ width: `${595 / 72}in`, height: `${842 / 72}in`, scale });
             expect(await pdfPages(pdf)).toEqual([
                 expect.stringMatching(/Developed width 100 mm.*Developed width \(mm\)/),
-                expect.stringMatching(/Step 0 is the thin end.*No print was performed/),
+                expect.stringMatching(/No print was performed.*Step 0 is the thin end/),
             ]);
             if (!name.includes('﷽')) await expectReadable(pdf);
         }

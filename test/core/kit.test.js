@@ -122,6 +122,7 @@ test("the coupon, its table and the settings all have the project's thicknesses"
     const table = textsIn(await fileOf('pdf')).join('|');
     const { couponThicknessMm, params } = JSON.parse(await fileOf('json'));
     expect([readStl(await fileOf('coupon')).size, params.maxThkMm]).toEqual([[105, 20, 4], 4]);
+    expect(table).toContain('105 × 20 × 4 mm');
     for (let step = 0; step <= 20; step++) {
         const thickness = (100 + 15 * step) / 100;
         expect(table).toContain(`|${step}|${5 * step}–${5 * step + 5}|${thickness}|`);
@@ -153,6 +154,23 @@ test('the notes and settings name their project and build, and the report has al
         .join(' ')
         .replaceAll('&#39;', "'");
     expect(report).toContain(READING_THE_COUPON.paragraphs.join(' '));
+});
+
+test("each cell of the coupon's table has a place of its own, clear of the one before", async () => {
+    const { fileOf } = await built({ params: { minThkMm: 0.83 } });
+    const cells = Array.from(String(await fileOf('pdf')).matchAll(/<text x="([\d.]+)" y="([\d.]+)"[^>]*>([^<]*)/g));
+    const lastRowY = cells.find(([, , , text]) => text === '100–105')[2];
+    const table = cells.slice(cells.findIndex(([, , , text]) => text === 'Step'));
+    const row = table.filter(([, , y]) => y === lastRowY).map(([, x, , text]) => ({ x: Number(x), text }));
+    // No figure of Helvetica is wider than this, at the table's size.
+    const gaps = row.slice(1).map(({ x }, i) => x - row[i].x - 8.35 * row[i].text.length);
+    expect([gaps.length, Math.min(...gaps) > 10]).toEqual([8, true]);
+});
+
+test('the notes can be followed in order: the coupon first, and both values read before either is typed', async () => {
+    const notes = String(await (await built({})).fileOf('notes'));
+    expect(notes).toMatch(/coupon first[^]*Import the STL[^]*own report[^]*Minimum is[^]*Maximum is[^]*now type both/);
+    expect(notes.match(/\btype\b(?! Outer)/g)).toHaveLength(1);
 });
 
 test.each([
