@@ -6,6 +6,7 @@ import { RANGES, SHAPES } from './params';
 export const HEIGHT_MM = { min: 20, max: 240 };
 const PREVIEW_SAMPLES = 192;
 const FEWEST_SAMPLES = 16;
+const NOZZLE_MM = 0.4;
 
 /** The widest and the tallest shape that some width can build, as width ÷ height and height ÷ width. */
 export const EXTREME_RATIOS = {
@@ -94,6 +95,12 @@ export function exportSize(photo, params) {
         spacingMm: Math.max(widthMm, heightMm) / (samples - 1),
         largestBox: largestBox(params, heightMm),
     };
+}
+
+/** The size of the photo's pixels on the panel, if they are coarser than both the spacing and the nozzle. */
+export function coarsePixelMm(photo, { widthMm, spacingMm }) {
+    const pixelMm = widthMm / photo.originalWidthPx;
+    return pixelMm > Math.max(spacingMm, NOZZLE_MM) ? pixelMm : null;
 }
 
 export const previewSize = (photo, params) =>

@@ -2,8 +2,8 @@ import { strFromU8 } from 'fflate';
 
 import { logHidden, UserError } from '../utilities/errors';
 import { buildLock, createBuilds } from './builds';
-import { copyName } from './copyName';
 import { LIMIT_NOTICE, PROJECT_LIMIT } from './limit';
+import { copyName, importName } from './names';
 import { photoFolder, RECORD_PREFIX } from './paths';
 import { createPhotoFiles } from './photoFiles';
 import { edited, newRecord } from './record';
@@ -71,14 +71,19 @@ export function createProjectStore(device) {
             if ((await stored.recordIds()).length >= PROJECT_LIMIT) {
                 throw new UserError(LIMIT_NOTICE.title, LIMIT_NOTICE.detail);
             }
-            await commit(newRecord({ id, ...(await describe(photoFolder(id, newId()))) }));
+            const names = shown.snapshot().projects.map((project) => project.name);
+            await commit(newRecord({ id, ...(await describe(photoFolder(id, newId()), names)) }));
         });
         await rebuildIndex();
         return id;
     }
 
     const create = (prepared, { name, isExample }) =>
-        add(async (folder) => ({ name, isExample, photo: await photos.save(folder, prepared) }));
+        add(async (folder, taken) => ({
+            name: importName(name, taken),
+            isExample,
+            photo: await photos.save(folder, prepared),
+        }));
 
     const forgetDuplicateError = () => shown.setDuplicateError(undefined);
 
@@ -87,9 +92,8 @@ export function createProjectStore(device) {
         forgetDuplicateError();
         try {
             await saveEdits(sourceId);
-            return await add(async (folder) => {
+            return await add(async (folder, taken) => {
                 const { name, notes, params, isExample, photo } = await readOrThrow(sourceId);
-                const taken = shown.snapshot().projects.map((project) => project.name);
                 return {
                     name: copyName(name, taken),
                     notes,

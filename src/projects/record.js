@@ -6,7 +6,7 @@ import * as v from 'valibot';
 import { DEFAULT_PARAMS, RANGES, SAMPLE_CHOICES, SHAPES } from '../engine/params';
 import { KIT_FILES } from '../kit/fileNames';
 import { logHidden } from '../utilities/errors';
-import { characterCount, clip, oneLine } from '../utilities/text';
+import { characterCount, oneLine } from '../utilities/text';
 
 const FORMAT_VERSION = 1;
 export const NAME_LENGTH = 60;
@@ -88,7 +88,7 @@ export function newRecord({ id, name, photo, params = DEFAULT_PARAMS, notes = ''
     return {
         version: FORMAT_VERSION,
         id,
-        name: clip(oneLine(name), NAME_LENGTH).trim() || 'Lithophane',
+        name,
         notes,
         createdAt: now,
         updatedAt: now,

@@ -200,6 +200,15 @@ test.each([
     expect(ids.map((each) => app.project(each).name)).toEqual(expected);
 });
 
+test.each([
+    ['Lake', ['Lake', 'Lake 2', 'Lake 3']],
+    ['W'.repeat(70), ['W'.repeat(60), `${'W'.repeat(58)} 2`, `${'W'.repeat(58)} 3`]],
+])('a photo called %s that is imported again can be told apart', async (name, expected) => {
+    const app = await launch(newDevice());
+    const ids = await Promise.all(expected.map(() => app.create(prepared(), { name })));
+    expect(ids.map((id) => app.project(id).name)).toEqual(expected);
+});
+
 test('the list has the project that was changed last on top, also after a relaunch', async () => {
     const later = () => jest.setSystemTime(Date.now() + 1000);
     jest.useFakeTimers({ doNotFake: ['setTimeout'] });

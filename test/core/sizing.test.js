@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 
 import { DEFAULT_PARAMS } from '../../src/engine/params';
 import {
+    coarsePixelMm,
     exportSize,
     heightAt,
     heightFits,
@@ -129,4 +130,14 @@ describe('fitting a height', () => {
             expect([heights.min - 0.1, heights.max + 0.01].map((mm) => widthForHeight(each, mm))).toEqual([null, null]);
         });
     });
+});
+
+test.each([
+    [90, 150, 512, 150 / 90],
+    [200, 100, 128, null],
+    [200, 100, 512, 0.5],
+    [250, 100, 512, null],
+])('%i pixels across %i mm at %i samples are coarse by %s', (pixels, widthMm, samples, expected) => {
+    const photo = { originalWidthPx: pixels, originalHeightPx: pixels };
+    expect(coarsePixelMm(photo, exportSize(photo, { ...DEFAULT_PARAMS, widthMm, samples }))).toBe(expected);
 });

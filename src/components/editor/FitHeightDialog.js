@@ -53,7 +53,10 @@ export default function FitHeightDialog({ photo, onWidth, onClose }) {
                 testID="fitted-height"
                 value={widthMm ? exactHeightLabel(heightAt(photo, widthMm)) : '–'}
             />
-            <AppText kind="small">The widest panel that is no taller than you ask.</AppText>
+            <AppText kind="small">
+                The widest panel that is no taller than you ask. To fill a frame, crop the photo to its shape in a photo
+                app, then Replace photo, under Notes.
+            </AppText>
         </ConfirmDialog>
     );
 }
