@@ -1,47 +1,48 @@
 // How much of the thickness range a picture really uses. Tone keeps or reverses the order of grays, so the darkest and
 // lightest are found once, and a slider step works on those two alone.
-import { RANGES } from './params';
 import { rangeOf } from './range';
 import { applyTone } from './tone';
 
 // A lamp or a glint would otherwise make a dark picture look as if it used the whole range.
 const EXTREME_SHARE = 0.01;
+// With this share of it within this many levels of the median, a picture is a subject on a plain ground.
+const GROUND = { share: 0.8, levels: 3 };
 const BINS_PER_LEVEL = 16;
 
 function countRow(counts, grays, from, to) {
     for (let i = from; i < to; i++) counts[(grays[i] * BINS_PER_LEVEL + 0.5) | 0]++;
 }
 
-/** The darkest and lightest sample, leaving out the border's columns and rows and the extreme 1% at each end. */
+/**
+ * The `darkest` and `lightest` sample inside the border's columns and rows. A photo also has a `median`, and loses the
+ * extreme 1% at each end. On a plain ground that 1% may be the whole subject, as a signature is, so it stays.
+ */
 export function usedGrays(grays, { gridW, gridH }, { columns, rows }) {
     const counts = new Uint32Array(255 * BINS_PER_LEVEL + 1);
     for (let row = rows; row < gridH - rows; row++) {
         countRow(counts, grays, row * gridW + columns, (row + 1) * gridW - columns);
     }
-    const extreme = Math.floor(EXTREME_SHARE * (gridW - 2 * columns) * (gridH - 2 * rows));
-    function inwardFrom(bin, step) {
-        for (let passed = counts[bin]; passed <= extreme; passed += counts[bin]) bin += step;
-        return bin / BINS_PER_LEVEL;
+    const total = (gridW - 2 * columns) * (gridH - 2 * rows);
+
+    /** The bin of the sample that follows `skipped` others, counting up (1) or down (−1). */
+    function binAfter(skipped, step) {
+        let bin = step > 0 ? 0 : counts.length - 1;
+        for (let passed = counts[bin]; passed <= skipped; passed += counts[bin]) bin += step;
+        return bin;
     }
-    return [inwardFrom(0, 1), inwardFrom(counts.length - 1, -1)];
+
+    const middle = binAfter(Math.floor(total / 2), 1);
+    const reach = GROUND.levels * BINS_PER_LEVEL;
+    const nearMiddle = counts.subarray(Math.max(0, middle - reach), middle + reach + 1);
+    const isOnGround = nearMiddle.reduce((sum, count) => sum + count) >= GROUND.share * total;
+    const extreme = isOnGround ? 0 : Math.floor(EXTREME_SHARE * total);
+    return {
+        darkest: binAfter(extreme, 1) / BINS_PER_LEVEL,
+        lightest: binAfter(extreme, -1) / BINS_PER_LEVEL,
+        median: isOnGround ? null : middle / BINS_PER_LEVEL,
+    };
 }
 
 /** The thinnest and thickest that those grays come out, as { min, max } in mm. */
-export const usedThickness = (grays, params) => rangeOf(applyTone(grays, params, params.maxThkMm, params.minThkMm));
-
-const ADVISED_SHARE = 0.9;
-const toTwentieths = (value) => Math.round(20 * value) / 20 + 0;
-
-/**
- * Null if the picture uses half the range or more. Otherwise the tone settings that differ from those which centre
- * and spread it. Contrast alone would not do: it spreads about mid-gray, and so turns a dark picture black.
- */
-export function toneAdvice([darkest, lightest], params) {
-    const used = usedThickness([darkest, lightest], params);
-    if (used.max - used.min >= (params.maxThkMm - params.minThkMm) / 2) return null;
-    const spread = (ADVISED_SHARE * 255) / (lightest - darkest);
-    const contrast = toTwentieths(Math.min(RANGES.contrast.max, Math.max(1, spread)));
-    const brightness = toTwentieths(contrast * (0.5 - (darkest + lightest) / 2 / 255));
-    const advised = Object.entries({ brightness, contrast, gamma: 1 });
-    return Object.fromEntries(advised.filter(([name, value]) => value !== params[name]));
-}
+export const usedThickness = ({ darkest, lightest }, params) =>
+    rangeOf(applyTone([darkest, lightest], params, params.maxThkMm, params.minThkMm));

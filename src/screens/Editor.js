@@ -10,10 +10,12 @@ import { obstacleToBuild } from '../components/editor/obstacleToBuild';
 import SampleSettings from '../components/editor/SampleSettings';
 import SizeSettings from '../components/editor/SizeSettings';
 import ThicknessSettings from '../components/editor/ThicknessSettings';
+import ToneAdvice from '../components/editor/ToneAdvice';
 import ToneSettings from '../components/editor/ToneSettings';
 import useBuild from '../components/editor/useBuild';
 import useParamsForm from '../components/editor/useParamsForm';
 import useSizes from '../components/editor/useSizes';
+import useUsedGrays from '../components/model/useUsedGrays';
 import ImportSheet from '../components/projects/ImportSheet';
 
 /** This renders at each keystroke and slider step, so its parts take only what they show, and skip the rest. */
@@ -21,6 +23,7 @@ export default function Editor({ project, navigation }) {
     const { id, photo } = project;
     const { form, values: params, inError, isTyping } = useParamsForm(project);
     const { size, previewSize } = useSizes(photo, params, inError.includes('widthMm'));
+    const used = useUsedGrays(project);
     const [{ replacing, fitting }, setDialog] = useState({});
     const { build, dialog: building } = useBuild(project, navigation);
 
@@ -36,6 +39,7 @@ export default function Editor({ project, navigation }) {
         >
             <EditorLayout
                 isTyping={isTyping}
+                advice={used && <ToneAdvice form={form} used={used} params={project.params} />}
                 preview={<EditorPreview photo={photo} params={params} isWidthRefused={!size} />}
             >
                 <>
@@ -50,8 +54,14 @@ export default function Editor({ project, navigation }) {
                     <ThicknessSettings form={form} params={params} />
                 </>
                 <>
-                    <ToneSettings form={form} photo={photo} params={params} />
-                    <SampleSettings form={form} samples={params.samples} size={size} previewSize={previewSize} />
+                    <ToneSettings form={form} used={used} params={params} />
+                    <SampleSettings
+                        form={form}
+                        photo={photo}
+                        samples={params.samples}
+                        size={size}
+                        previewSize={previewSize}
+                    />
                 </>
             </EditorLayout>
             {replacing && <ImportSheet replaceId={id} onDone={close} onCancel={close} />}

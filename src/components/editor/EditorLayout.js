@@ -10,9 +10,10 @@ const LEAST_ROOM_FOR_BOTH = 300;
 
 /**
  * The preview stays in view while the settings scroll: above them, or beside them on a phone held sideways. It makes
- * way when the keyboard leaves too little room. Each child is a column of settings on a tablet.
+ * way when the keyboard leaves too little room, as does the `advice`, which lies beneath the settings so that it moves
+ * none of them. Each child is a column of settings on a tablet.
  */
-export default function EditorLayout({ preview, isTyping, children }) {
+export default function EditorLayout({ preview, advice, isTyping, children }) {
     const { isTablet, isWide, isSideways } = useLayout();
     const { isSqueezed, onLayout } = useKeyboardSqueeze(isTyping, LEAST_ROOM_FOR_BOTH);
     const hidesPreview = isSqueezed && !isSideways;
@@ -25,11 +26,16 @@ export default function EditorLayout({ preview, isTyping, children }) {
             >
                 {preview}
             </View>
-            <FormScroll style={shared.fill} contentStyle={[styles.settings, isTablet && styles.across]}>
-                {Children.map(children, (column) => (
-                    <View style={[styles.column, isTablet && shared.fill]}>{column}</View>
-                ))}
-            </FormScroll>
+            <View style={shared.fill}>
+                <FormScroll style={shared.fill} contentStyle={[styles.settings, isTablet && styles.across]}>
+                    {Children.map(children, (column) => (
+                        <View style={[styles.column, isTablet && shared.fill]}>{column}</View>
+                    ))}
+                </FormScroll>
+                <View style={isSqueezed && styles.hidden} aria-hidden={isSqueezed}>
+                    {advice}
+                </View>
+            </View>
         </View>
     );
 }

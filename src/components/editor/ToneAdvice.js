@@ -1,22 +1,42 @@
-import AppText from '../common/AppText';
-import Fact from '../common/Fact';
-import useThicknessUsed from '../model/useThicknessUsed';
-import { FIELD_LABELS } from './useParamsForm';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-function adviceText(advice) {
-    const moves = Object.entries(advice).map(([name, value]) => `${FIELD_LABELS[name]} to ${value}`);
-    return moves.length > 0
-        ? `Under half the range, so it will print flat. Set ${moves.join(', then ')}.`
-        : 'Under half the range, which is all that this photo can give. Add contrast in a photo app.';
-}
+import { adviceFor, findSpread } from '../../engine/spread';
+import { createPace, runPaced } from '../../utilities/pacing';
+import Button from '../common/Button';
+import Notice from '../common/Notice';
+import useLoaded from '../common/useLoaded';
 
-/** A screen shows a dark photo well enough that its print would come as a surprise. */
-export default function ThicknessUsed({ photo, params }) {
-    const { label, advice } = useThicknessUsed(photo, params);
+const WORDS = {
+    spread: { title: 'Uses under half the thickness range' },
+    photoApp: {
+        title: 'Too faint for these controls',
+        detail: 'Add contrast in a photo app, then Replace photo, under Notes.',
+    },
+    plain: { title: 'The picture is all one tone', detail: 'It will print as a plain panel.' },
+};
+
+/**
+ * A screen shows a dark photo well enough that its print would come as a surprise. `params` are the saved ones, so
+ * this neither comes nor goes under a slider.
+ */
+function ToneAdvice({ form, used, params }) {
+    const { value: spread } = useLoaded(JSON.stringify(used), () => runPaced(findSpread(used), createPace()));
+    const advice = spread && adviceFor(used, spread, params);
+    if (!advice) return null;
     return (
-        <>
-            <Fact label="Thickness used" testID="thickness-used" value={label} />
-            {advice && <AppText kind="error">{adviceText(advice)}</AppText>}
-        </>
+        <View style={styles.margin}>
+            <Notice beside {...WORDS[advice]}>
+                {advice === 'spread' && (
+                    <Button label="Spread the tones" onPress={() => form.saveValues(spread.tone)} />
+                )}
+            </Notice>
+        </View>
     );
 }
+
+export default memo(ToneAdvice);
+
+const styles = StyleSheet.create({
+    margin: { padding: 4 },
+});

@@ -1,15 +1,17 @@
+import Fact from '../common/Fact';
 import TitledCard from '../common/TitledCard';
+import { usedThicknessLabel } from '../model/useUsedGrays';
 import NumberSetting from './NumberSetting';
-import ThicknessUsed from './ThicknessUsed';
 import ToggleSetting from './ToggleSetting';
 
-export default function ToneSettings({ form, photo, params }) {
+export default function ToneSettings({ form, used, params }) {
+    const gammaHint = `Raising it lightens a dark photo${params.invert ? ', before Invert' : ''}`;
     return (
         <TitledCard heading="Picture">
             <NumberSetting form={form} name="brightness" value={params.brightness} />
             <NumberSetting form={form} name="contrast" value={params.contrast} />
-            <NumberSetting form={form} name="gamma" value={params.gamma} />
-            <ThicknessUsed photo={photo} params={params} />
+            <NumberSetting form={form} name="gamma" value={params.gamma} hint={gammaHint} />
+            <Fact label="Thickness used" testID="thickness-used" value={usedThicknessLabel(used, params)} />
             <ToggleSetting form={form} name="flipH" label="Flip" hint="Mirror left to right" value={params.flipH} />
             <ToggleSetting
                 form={form}

@@ -8,7 +8,7 @@ import { palette } from '../../styles/theme';
 import { count, gridSize, mm, mmRange } from '../../utilities/format';
 import Fact from '../common/Fact';
 import TitledCard from '../common/TitledCard';
-import useThicknessUsed from './useThicknessUsed';
+import useUsedGrays, { usedThicknessLabel } from './useUsedGrays';
 
 function meshFacts(size) {
     const { vertices, triangles } = meshCounts(size);
@@ -22,7 +22,7 @@ function meshFacts(size) {
 
 /** The tablet Inspector's figures. */
 export default function ModelPanel({ project: { photo, params }, preview: { relief, size }, exportBox }) {
-    const used = useThicknessUsed(photo, params);
+    const used = useUsedGrays({ photo, params });
     const exported = exportSize(photo, params);
     const groups = {
         Dimensions: {
@@ -30,7 +30,7 @@ export default function ModelPanel({ project: { photo, params }, preview: { reli
             [widthLabel(params)]: mm(exported.widthMm),
             Height: exactHeightLabel(exported.heightMm),
             Thickness: mmRange({ min: params.minThkMm, max: params.maxThkMm }),
-            'Thickness used': used.label,
+            'Thickness used': usedThicknessLabel(used, params),
         },
         'Export mesh': { ...meshFacts(exported), [exportBox.label]: exportBox.value },
         'Preview mesh': relief && {
