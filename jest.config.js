@@ -7,7 +7,6 @@ const UNBUILT = [
     '@react-navigation',
     'three',
     'image-dimensions',
-    'is-animated',
 ];
 
 const common = {

@@ -27,7 +27,7 @@ async function using(holder, work) {
 const opened = (uri, work) => using(ImageManipulator.manipulate(uri), work);
 const rendered = async (context, work) => using(await context.renderAsync(), work);
 
-async function decode(uri, { mended, isOpaquePhoto }) {
+async function decode(uri, { bytesToDecode, isOpaquePhoto }) {
     if (isNearlyFull()) throw new NoSpaceError();
     const copies = [];
     async function save(context, format) {
@@ -40,11 +40,11 @@ async function decode(uri, { mended, isOpaquePhoto }) {
     const throughJpeg = Platform.OS === 'ios' && isOpaquePhoto;
 
     try {
-        if (mended) {
+        if (bytesToDecode) {
             copies.push(newCacheFile().uri);
-            await writeFile(new File(copies[0]), mended);
+            await writeFile(new File(copies[0]), bytesToDecode);
         }
-        const { size, shrunk } = await opened(mended ? copies[0] : uri, async (context) => {
+        const { size, shrunk } = await opened(bytesToDecode ? copies[0] : uri, async (context) => {
             // The decode applies the EXIF orientation, so only its result knows the size.
             const full = await rendered(context, ({ width, height }) => ({ width, height }));
             checkPixelCount(full);

@@ -40,11 +40,11 @@ async function shrink(bitmap, pace) {
 }
 
 const decoder = {
-    async decode({ blob }, { mended, pace }) {
+    async decode({ blob }, { bytesToDecode, pace }) {
         let bitmap;
         try {
             // Without its MIME type, the content alone decides the format.
-            bitmap = await createImageBitmap(new Blob([mended ?? blob]));
+            bitmap = await createImageBitmap(new Blob([bytesToDecode ?? blob]));
             const size = { width: bitmap.width, height: bitmap.height };
             checkPixelCount(size);
             return { decoded: await shrink(bitmap, pace), size };

@@ -1,4 +1,4 @@
-const PIXELS_PER_SLICE = 200_000;
+import { PIXELS_PER_SLICE } from '../utilities/pacing';
 
 /**
  * Sample i of n is centred at i/(n − 1) of the line and covers one spacing, clipped at the ends. A window is never

@@ -1,4 +1,4 @@
-const PIXELS_PER_SLICE = 200_000;
+import { PIXELS_PER_SLICE } from '../utilities/pacing';
 
 /**
  * Applies contrast and brightness, then gamma, then inversion to gray levels from 0 to 255. The result runs from `dark`

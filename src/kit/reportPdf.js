@@ -1,7 +1,7 @@
 // The report drawn with jsPDF, for the web build: a browser cannot print HTML to a file.
 import { jsPDF } from 'jspdf';
 
-import { asBuffer } from '../photo/bytes';
+import { asBuffer } from '../utilities/bytes';
 import { oneLine } from '../utilities/text';
 import { INK } from './drawing';
 import { COLUMN_WIDTH, LINE_HEIGHT, PAGE, TYPE } from './typesetting';

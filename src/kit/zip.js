@@ -1,6 +1,6 @@
 import { zipSync } from 'fflate';
 
-import { viewOf } from '../photo/bytes';
+import { viewOf } from '../utilities/bytes';
 import { baseName } from './fileNames';
 
 export const CHUNK_BYTES = 524_288;

@@ -2,7 +2,7 @@
 // `curves` (for each channel, encoded 0..1 to linear light) and `matrix` (linear RGB to linear sRGB, by rows).
 import { unzlibSync } from 'fflate';
 
-import { asciiAt, viewOf } from './bytes';
+import { asciiAt, viewOf } from '../utilities/bytes';
 import { unsupported } from './refusals';
 
 const IDENTITY = [1, 0, 0, 0, 1, 0, 0, 0, 1];

@@ -2,11 +2,16 @@
 import { cutShort } from './refusals';
 
 const UNITS_PER_SLICE = 64;
+// The format's own limits: eight tables of 256 symbols, and ten blocks to a unit.
+const MOST_TABLE_BYTES = 8 * (17 + 256);
+const MOST_BLOCKS_PER_UNIT = 10;
+// A restart marker follows its blocks at once, or after a little padding.
+const MOST_RESTART_PADDING = 1024;
 
 /** The tables of a segment, by their class and number, each as its code `counts` by length and its `symbols`. */
 export function huffmanTables(body) {
     const tables = {};
-    for (let at = 0; at + 17 <= body.length;) {
+    for (let at = 0; at + 17 <= Math.min(body.length, MOST_TABLE_BYTES);) {
         const counts = body.subarray(at + 1, at + 17);
         const end = at + 17 + counts.reduce((sum, count) => sum + count);
         tables[body[at]] = { counts, symbols: body.subarray(at + 17, end) };
@@ -60,14 +65,18 @@ function createBitReader(bytes, start, end) {
             return at;
         },
         restart() {
-            while (at < end && !(bytes[at] === 0xff && bytes[at + 1] >= 0xd0 && bytes[at + 1] < 0xd8)) at++;
+            const latest = Math.min(end, at + MOST_RESTART_PADDING);
+            while (!(bytes[at] === 0xff && bytes[at + 1] >= 0xd0 && bytes[at + 1] < 0xd8)) {
+                if (++at >= latest) throw cutShort();
+            }
             [at, count, invented] = [at + 2, 0, 0];
         },
     };
 }
 
 // These two step over one block's AC coefficients, and return how many further blocks have no new ones. `nonzero`
-// marks the coefficients that earlier scans set, each of which takes one bit in a refining scan.
+// marks the coefficients that earlier scans set, each of which takes one bit in a refining scan. A block's first
+// mark, having no AC coefficient of its own, says whether it has any.
 
 function skipFirst({ symbol, take }, lookup, first, last, emptyBlocks, nonzero, block) {
     if (emptyBlocks > 0) return emptyBlocks - 1;
@@ -78,7 +87,7 @@ function skipFirst({ symbol, take }, lookup, first, last, emptyBlocks, nonzero, 
         if (size === 0 && run < 15) return (1 << run) + take(run) - 1;
         k += run;
         take(size);
-        if (nonzero && size) nonzero[block + k] = 1;
+        if (nonzero && size) nonzero[block] = nonzero[block + k] = 1;
     }
     return 0;
 }
@@ -95,7 +104,7 @@ function skipRefining({ symbol, take }, lookup, first, last, emptyBlocks, nonzer
             if (nonzero[block + k]) take(1);
             else if (left === 0 && zeros-- === 0) break;
         }
-        if (isNew) nonzero[block + k] = 1;
+        if (isNew) nonzero[block] = nonzero[block + k] = 1;
     }
     return Math.max(0, left - 1);
 }
@@ -108,16 +117,18 @@ function unitsOf({ width, height, components }, parts) {
 }
 
 function* skipScan(bytes, frame, { parts, first, last, refines, restartInterval, start, end }) {
-    if (parts.length === 0 || !parts.every(({ component }) => component?.across && component.down)) throw cutShort();
+    const counts = parts.map(({ component }) => component?.across * component?.down);
+    const blockCount = parts.length === 1 ? 1 : counts.reduce((sum, count) => sum + count, 0);
+    if (!counts.every(Boolean) || blockCount === 0 || blockCount > MOST_BLOCKS_PER_UNIT) throw cutShort();
     const reader = createBitReader(bytes, start, end);
     const units = unitsOf(frame, parts);
-    const blocks = parts.flatMap(({ component, dc, ac }) =>
-        Array(parts.length === 1 ? 1 : component.across * component.down).fill([lookupFor(dc), lookupFor(ac)]),
+    const blocks = parts.flatMap(({ dc, ac }, i) =>
+        Array(parts.length === 1 ? 1 : counts[i]).fill([lookupFor(dc), lookupFor(ac)]),
     );
     const nonzero = frame.isProgressive && last > 0 && (parts[0].component.nonzero ??= new Uint8Array(64 * units));
     const skipAc = refines ? skipRefining : skipFirst;
     let emptyBlocks = 0;
-    for (let unit = 0; unit < units; unit++) {
+    for (let unit = 0, sliceEnd = 0; unit < units; unit++) {
         if (restartInterval && unit > 0 && unit % restartInterval === 0) {
             reader.position();
             reader.restart();
@@ -126,13 +137,17 @@ function* skipScan(bytes, frame, { parts, first, last, refines, restartInterval,
             if (first === 0) reader.take(refines ? 1 : reader.symbol(blocks[i][0]) & 15);
             if (last > 0) emptyBlocks = skipAc(reader, blocks[i][1], first || 1, last, emptyBlocks, nonzero, 64 * unit);
         }
-        if (unit % UNITS_PER_SLICE === 0) yield reader.position();
+        // A few bits can declare thousands of blocks empty. Those with nothing to refine have no bits of their own.
+        for (; nonzero && emptyBlocks > 0 && !(refines && nonzero[64 * (unit + 1)]); emptyBlocks--) unit++;
+        if (unit < sliceEnd) continue;
+        sliceEnd = unit + UNITS_PER_SLICE;
+        yield reader.position();
     }
     return reader.position();
 }
 
 /** Slices of work that give the offset at which the last scan's blocks end. Throws if the file ends first. */
-export function* skipScans(bytes, { frame, scans }) {
+export function* skipScans(bytes, frame, scans) {
     const { component } = scans[scans.length - 1].parts[0] ?? {};
     let end;
     // A refining scan can be followed only with the component's earlier scans in hand.

@@ -1,13 +1,12 @@
 // Every decoder applies a JPEG's EXIF orientation, but only some apply a WebP's or a PNG's. So those two reach the
 // decoder without their EXIF, and are turned here: once, on every platform.
-import { asciiAt, spliced, viewOf } from './bytes';
-import { eachPngChunk, eachWebpChunk } from './chunks';
+import { asciiAt, spliced, viewOf } from '../utilities/bytes';
+import { PIXELS_PER_SLICE } from '../utilities/pacing';
 
 const ORIENTATION_TAG = 0x0112;
 const ENTRY_BYTES = 12;
 const WEBP_FLAGS_AT = 20;
 const WEBP_HAS_EXIF = 8;
-const PIXELS_PER_SLICE = 200_000;
 
 // For each EXIF orientation that is not upright: whether stored rows are upright columns, and which stored axes run
 // backwards.
@@ -36,22 +35,16 @@ function orientationIn(exif) {
     return undefined;
 }
 
-const EXIF_CHUNK = {
-    png: (bytes) => [...eachPngChunk(bytes)].find(({ type }) => type === 'eXIf'),
-    webp: (bytes) => [...eachWebpChunk(bytes)].find(({ type }) => type === 'EXIF'),
-};
-
-/** For a WebP or PNG that is not stored upright: its `orientation`, and the file `mended` to state none. */
-export function takeOrientation(bytes, type) {
-    const chunk = EXIF_CHUNK[type]?.(bytes);
+/** For a WebP or PNG whose EXIF `chunk` is not upright: its `orientation`, and `bytesToDecode`, which state none. */
+export function takeOrientation(bytes, type, chunk) {
     const orientation = chunk && orientationIn(chunk.data);
     if (!TURNS[orientation]) return {};
-    const mended = spliced(bytes, chunk.start, chunk.end);
+    const stripped = spliced(bytes, chunk.start, chunk.end);
     if (type === 'webp') {
-        viewOf(mended).setUint32(4, viewOf(bytes).getUint32(4, true) - (chunk.end - chunk.start), true);
-        if (asciiAt(mended, 12) === 'VP8X') mended[WEBP_FLAGS_AT] &= ~WEBP_HAS_EXIF;
+        viewOf(stripped).setUint32(4, viewOf(bytes).getUint32(4, true) - (chunk.end - chunk.start), true);
+        if (asciiAt(stripped, 12) === 'VP8X') stripped[WEBP_FLAGS_AT] &= ~WEBP_HAS_EXIF;
     }
-    return { orientation, mended };
+    return { orientation, bytesToDecode: stripped };
 }
 
 export const uprightSize = ({ width, height }, orientation) =>

@@ -3,7 +3,7 @@
 // test/core/pngjsInternals.test.js fails if they change.
 import { PNG } from 'pngjs/browser';
 
-import { asBuffer } from './bytes';
+import { asBuffer } from '../utilities/bytes';
 
 const THROUGH_HEADER = 33;
 

@@ -13,9 +13,9 @@ export async function preparePhoto(source, { decoder, pace, onProgress }) {
         checkFileSize(source.statedBytes ?? 0);
         const file = await source.open();
         checkFileSize(file.size);
-        const { mended, orientation, isOpaquePhoto } = await runPaced(checkHeader(await file.read()), pace);
+        const { bytesToDecode, orientation, isOpaquePhoto } = await runPaced(checkHeader(await file.read()), pace);
         onProgress(0.1);
-        const { decoded, size } = await decoder.decode(file, { mended, isOpaquePhoto, pace });
+        const { decoded, size } = await decoder.decode(file, { bytesToDecode, isOpaquePhoto, pace });
         const copy = await workingCopyFrom(decoded, pace, (done) => onProgress(0.2 + 0.8 * done), orientation);
         return { ...copy, upright: uprightSize(size, orientation), sourceBytes: file.size };
     } finally {

@@ -1,7 +1,7 @@
 import { Inflate } from 'pako';
 import { PNG } from 'pngjs/browser';
 
-import { asBuffer, viewOf } from './bytes';
+import { asBuffer, viewOf } from '../utilities/bytes';
 import { eachPngChunk, pngChecksum, pngChunks } from './chunks';
 import { colourSpaceOf } from './colourSpace';
 import { rgbaRows, toLuma } from './luma';

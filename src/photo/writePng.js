@@ -1,12 +1,11 @@
 import { Buffer } from 'buffer';
 import { Zlib } from 'fflate';
 
-import { runNow } from '../utilities/pacing';
+import { PIXELS_PER_SLICE, runNow } from '../utilities/pacing';
 import { pngChecksum } from './chunks';
 import { grayPacker } from './pngjsInternals';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
-const PIXELS_PER_SLICE = 65_536;
 
 /** On Hermes, the checksum in pngjs's own framing takes four times as long: a sixth of a whole build. */
 function dataChunk(data) {

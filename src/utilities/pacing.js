@@ -2,6 +2,9 @@ import { Cancelled } from './errors';
 
 const SLICE_MS = 30;
 
+/** As many as a plain loop on Hermes gets through well within that time. */
+export const PIXELS_PER_SLICE = 100_000;
+
 export const nextTask = () => new Promise((resolve) => setTimeout(resolve, 0));
 
 /**

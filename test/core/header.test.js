@@ -5,6 +5,7 @@ import * as fc from 'fast-check';
 import { checkFileSize, checkHeader as headerSlices } from '../../src/photo/header';
 import { UserError } from '../../src/utilities/errors';
 import { runNow } from '../../src/utilities/pacing';
+import { ENDLESS_FILES } from '../support/endlessFiles';
 import { bmp, box, gif, heif, webp } from '../support/headers';
 import { bytesOf, card, draw, exifOf, jpegOf, pngOf, u32, withExif, withSegment } from '../support/pictures';
 import { withChunk } from '../support/pngChunk.mjs';
@@ -15,6 +16,8 @@ const random = randomFrom(2);
 const noisy = jpegOf(draw(90, 70, () => 256 * random()));
 // Random colours, written by libjpeg's cjpeg with -progressive -restart 2.
 const progressive = fs.readFileSync(`${__dirname}/../support/progressive.jpg`);
+// Random colours, written by cjpeg with -sample 2x2: baseline 4:2:0, as cameras write it.
+const subsampled = fs.readFileSync(`${__dirname}/../support/subsampled.jpg`);
 const TRAILER = bytesOf('\0\0\x01\nImage_UTC_Data', [0xff, 0xe1, 0xff, 0xda], 'SEFT');
 const track = box('moov', box('trak'));
 const jpeg = jpegOf(card(40, 30));
@@ -96,6 +99,7 @@ test.each([
 
 describe.each([
     ['baseline', noisy],
+    ['baseline 4:2:0', subsampled],
     ['progressive', progressive],
 ])('a %s JPEG with no end marker', (_, whole) => {
     const unmarked = whole.subarray(0, -2);
@@ -106,10 +110,10 @@ describe.each([
         ['fill bytes', Buffer.alloc(3000, 0xff)],
         ['a trailer', TRAILER],
     ])('and %s after it gets the marker back', (__, tail) => {
-        const mended = Buffer.from(checkHeader(bytesOf(unmarked, tail)).mended);
-        expect([mended.indexOf(unmarked), [...mended.subarray(-2)]]).toEqual([0, [0xff, 0xd9]]);
-        expect(mended.length - whole.length).toBeLessThanOrEqual(2);
-        expect(checkHeader(whole).mended).toBeUndefined();
+        const ended = Buffer.from(checkHeader(bytesOf(unmarked, tail)).bytesToDecode);
+        expect([ended.indexOf(unmarked), [...ended.subarray(-2)]]).toEqual([0, [0xff, 0xd9]]);
+        expect(ended.length - whole.length).toBeLessThanOrEqual(2);
+        expect(checkHeader(whole).bytesToDecode).toBeUndefined();
     });
 
     test('is refused wherever a download stopped, also if zeros fill the rest', () => {
@@ -131,6 +135,51 @@ test.each([
     ['a PNG', png, false],
 ])('whether %s is an opaque photo', (_, bytes, isOpaquePhoto) => {
     expect(checkHeader(bytes)).toMatchObject({ isOpaquePhoto });
+});
+
+test.each(ENDLESS_FILES)('a $kind is refused', ({ verdict, make }) => {
+    expect(() => checkHeader(make(4_000_000))).toThrow(refusal('Unsupported image', verdict));
+});
+
+test.each([
+    ['JPEG whose download stopped, then zeros', 100],
+    ['JPEG of 64 empty scans', 20_000],
+])('a %s is not counted block by block', (name, mostSlices) => {
+    const slices = headerSlices(ENDLESS_FILES.find(({ kind }) => kind === name).make(4_000_000));
+    let count = 0;
+    expect(() => {
+        while (!slices.next().done) count++;
+    }).toThrow('Unsupported image');
+    expect(count).toBeLessThan(mostSlices);
+});
+
+test.each([
+    [
+        'a PNG with a chunk for each of 40,000 rows',
+        bytesOf(png.subarray(0, -12), bytesOf(chunk('IDAT')).toString('latin1').repeat(40_000), chunk('IEND')),
+    ],
+    [
+        'a JPEG with 600 segments of metadata',
+        Array(600)
+            .fill()
+            .reduce((file) => withSegment(file, 0xe1, bytesOf('xmp')), jpeg),
+    ],
+])('%s is within the limits', (_, bytes) => {
+    expect(checkHeader(bytes)).toMatchObject({ width: 40, height: 30 });
+});
+
+test.each([
+    ['big-endian', exifOf({ orientation: 6 })],
+    ['little-endian', bytesOf('II*\0', [8, 0, 0, 0], [1, 0], [0x12, 1, 3, 0, 1, 0, 0, 0, 6, 0, 0, 0], u32(0))],
+    ['prefixed as in a JPEG', bytesOf('Exif\0\0', exifOf({ orientation: 6 }))],
+])('the orientation is taken out of EXIF that is %s', (_, exif) => {
+    for (const [file, without] of [
+        [withChunk(png, 'eXIf', exif), png],
+        [webp(4, 3, { exif }), webp(4, 3)],
+    ]) {
+        const { orientation, bytesToDecode } = checkHeader(file);
+        expect([orientation, Buffer.from(bytesToDecode)]).toEqual([6, without]);
+    }
 });
 
 test('a truncated or mutated file is either accepted or refused with a message', () => {
