@@ -24,10 +24,10 @@ function overshoot({ darkest, lightest }, brightness, contrast) {
 }
 
 /**
- * Slices of work that give the `tone` which comes nearest to the aims without clipping, and the `widestShare` of the
- * range that any tone reaches. They depend on the picture's used grays alone.
+ * The `tone` that comes nearest to the aims without clipping, and the `widestShare` of the range that any tone reaches.
+ * They depend on the picture's used grays alone, so search once for each picture.
  */
-export function* findSpread(used) {
+export function findSpread(used) {
     const { darkest, lightest, median } = used;
     const medianWeight = median === null ? 0 : MEDIAN_WEIGHT;
     const [allBrightnesses, gammas] = [choicesOf('brightness'), choicesOf('gamma')];
@@ -55,7 +55,6 @@ export function* findSpread(used) {
                 tone = { brightness: brightnesses[i], contrast, gamma };
             }
         }
-        yield;
     }
     return { tone, widestShare };
 }

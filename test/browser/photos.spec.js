@@ -10,7 +10,7 @@ async function frontFrom(app, file) {
     await app.create(file);
     await app.radio('128').click();
     const kit = await app.buildKit();
-    const stl = readStl(kit.file('Photo.stl'));
+    const stl = readStl(kit.file('.stl'));
     return { kit, stl, front: frontOf(stl, 100) };
 }
 

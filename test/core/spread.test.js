@@ -14,7 +14,7 @@ const toned = (gray, tone) => Math.min(1, Math.max(0, beforeClamp(gray, tone))) 
 const shareOf = ({ darkest, lightest }, tone) => toned(lightest, tone) - toned(darkest, tone);
 
 function advised(used, params = DEFAULT_PARAMS) {
-    const spread = runNow(findSpread(used));
+    const spread = findSpread(used);
     const advice = adviceFor(used, spread, params);
     const after = advice === 'spread' ? { ...params, ...spread.tone } : params;
     return { advice, after, adviceAfter: adviceFor(used, spread, after) };

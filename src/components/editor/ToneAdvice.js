@@ -1,11 +1,9 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { adviceFor, findSpread } from '../../engine/spread';
-import { createPace, runPaced } from '../../utilities/pacing';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
-import useLoaded from '../common/useLoaded';
 
 const WORDS = {
     spread: { title: 'Uses under half the thickness range' },
@@ -21,8 +19,8 @@ const WORDS = {
  * this neither comes nor goes under a slider.
  */
 function ToneAdvice({ form, used, params }) {
-    const { value: spread } = useLoaded(JSON.stringify(used), () => runPaced(findSpread(used), createPace()));
-    const advice = spread && adviceFor(used, spread, params);
+    const spread = useMemo(() => findSpread(used), [used]);
+    const advice = adviceFor(used, spread, params);
     if (!advice) return null;
     return (
         <View style={styles.margin}>
