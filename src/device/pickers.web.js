@@ -1,6 +1,7 @@
+import { Asset } from 'expo-asset';
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { fetchAsset } from './assets.web';
+import { logHidden } from '../utilities/errors';
 
 const sourceOf = (blob) => ({
     name: blob.name ?? '',
@@ -16,13 +17,17 @@ async function choose() {
     return sourceOf(asset.file);
 }
 
-const example = fetchAsset(require('../../assets/photos/example.png'));
+const fetchExample = () =>
+    fetch(Asset.fromModule(require('../../assets/photos/example.png')).uri).then((reply) => reply.blob());
+
+// Fetched as the page loads, so that it works offline. If that fails, each use tries again.
+const example = fetchExample().catch(logHidden);
 
 const pickers = {
     // A browser has one chooser for both. expo-image-picker's would judge the file by its MIME type.
     library: choose,
     browser: choose,
-    example: async () => sourceOf(await example),
+    example: async () => sourceOf((await example) ?? (await fetchExample())),
     resume: async () => null,
 };
 

@@ -1,9 +1,8 @@
 import escapeHtml from 'escape-html';
 
 import { drawingSvg, INK } from './drawing';
-import { PAGE, TYPE } from './typesetting';
+import { FONT, NAME_LINES, PAGE, TYPE } from './typesetting';
 
-const FONT = 'Helvetica, Arial, sans-serif';
 const MARGIN = `${((100 * PAGE.margin) / PAGE.width).toFixed(2)}%`;
 
 // iOS and Android scale a CSS pixel differently and disagree on page margins. So the content is padded instead, and
@@ -15,7 +14,7 @@ section { padding: ${MARGIN} ${MARGIN} 0 }
 section + section { page-break-before: always }
 svg { display: block; width: 100% }
 .name { margin: 0; font: ${TYPE.body}pt/1.25 ${FONT}; color: ${INK.text} }
-.name { overflow-wrap: anywhere; max-height: 3.75em; overflow: hidden }`;
+.name { overflow-wrap: anywhere; max-height: ${1.25 * NAME_LINES}em; overflow: hidden }`;
 
 const partHtml = (part) =>
     part.name ? `<p class="name" dir="auto">${escapeHtml(part.name)}</p>` : drawingSvg(part, FONT);

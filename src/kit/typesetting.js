@@ -9,6 +9,8 @@ export const COLUMN_WIDTH = PAGE.width - 2 * PAGE.margin;
 // On a phone a page is fitted to about 370 pixels, where `body` comes to 9.3 and `small` to 8.4.
 export const TYPE = { title: 26, heading: 17, body: 15, small: 13.5 };
 export const LINE_HEIGHT = 20;
+export const FONT = 'Helvetica, Arial, sans-serif';
+export const NAME_LINES = 3;
 
 const ROW_HEIGHT = 23;
 const STEP_INDENT = 20;
