@@ -1,5 +1,6 @@
 import { RANGES } from '../../src/engine/params';
 import { NUMBER_PARSERS, TEXT_PARSERS } from '../../src/projects/fieldParsers';
+import { readNumber } from '../../src/utilities/typedNumber';
 
 test.each([
     ['widthMm', '100,5', 100.5],
@@ -10,6 +11,11 @@ test.each([
     ['widthMm', '100.', 100],
     ['widthMm', '１００．５ｍｍ', 100.5],
     ['widthMm', '١٠٠٫٥', 100.5],
+    ['widthMm', '८०', 80],
+    ['widthMm', '৮০.৫', 80.5],
+    ['widthMm', '၈၀', 80],
+    ['widthMm', '๘๐ mm', 80],
+    ['widthMm', '80。5', 80.5],
     ['widthMm', '180', 180],
     ['minThkMm', ',84', 0.84],
     ['brightness', '−0,25', -0.25],
@@ -33,6 +39,16 @@ test.each([
     ['gamma', '1 mm', 'Enter a number from 0.3 to 3'],
 ])('%s refuses %j: %s', (name, text, error) => {
     expect(NUMBER_PARSERS[name](text)).toEqual({ error });
+});
+
+test('the digits of every numbering system are read', () => {
+    const written = Intl.supportedValuesOf('numberingSystem')
+        .map((numberingSystem) =>
+            new Intl.NumberFormat('en', { numberingSystem, useGrouping: false }).format(1234567890),
+        )
+        .filter((text) => /^\p{Nd}+$/u.test(text));
+    expect(written.length).toBeGreaterThan(60);
+    expect(written.filter((text) => readNumber(text) !== 1234567890)).toEqual([]);
 });
 
 test('no valid minimum thickness reaches a valid maximum', () => {
