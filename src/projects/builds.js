@@ -2,16 +2,23 @@ import { buildKit, bytesToBuild } from '../kit/buildKit';
 import { Cancelled, explain, logHidden, needingSpace, NoSpaceError } from '../utilities/errors';
 import { createPace } from '../utilities/pacing';
 import { buildFolder } from './paths';
-import { NO_OUTPUT, paramsHash } from './record';
+import { NO_OUTPUT, NO_SPACE_OUTPUT, paramsHash } from './record';
 
 export const buildLock = (id) => `build/${id}`;
 
-/** The detail to go with the `error` of a project's output. */
+/** The `title` and `detail` for a project whose output has an `error`. */
 export function whyNoFiles(project) {
-    if (project.output.state !== 'failed') return 'Something outside the app removed or changed them.';
-    const noSpace = new NoSpaceError(undefined, bytesToBuild(project));
-    return project.output.error === noSpace.message ? noSpace.detail : 'The last build made no files.';
+    const { state, error } = project.output;
+    if (error === NO_SPACE_OUTPUT.error) return explain(new NoSpaceError(undefined, bytesToBuild(project)));
+    const detail =
+        state === 'failed' ? 'The last build made no files.' : 'Something outside the app removed or changed them.';
+    return { title: error, detail };
 }
+
+const failedOutput = (error) =>
+    error instanceof NoSpaceError
+        ? NO_SPACE_OUTPUT
+        : { state: 'failed', files: [], error: explain(error, 'Build failed').title };
 
 /** Runs builds and records how they end. `records` is the store's way to read and change a project under its lock. */
 export function createBuilds({ files, locks, pdf, newId }, photos, records) {
@@ -43,14 +50,13 @@ export function createBuilds({ files, locks, pdf, newId }, photos, records) {
             const builtAt = new Date().toISOString();
             const job = { folder, builtAt, files, pdf, pace: createPace(signal), signal, onStep };
             const picture = await photos.picture(project.photo);
-            const kit = await needingSpace(bytesToBuild(project), () => buildKit(project, picture, job));
+            const kit = await buildKit(project, picture, job);
             await end(id, folder, { state: 'ready', folder, builtAt, paramsHash: paramsHash(project), files: kit });
         } catch (error) {
             const cancelled = signal.aborted || error instanceof Cancelled;
-            const failed = { state: 'failed', files: [], error: explain(error, 'Build failed').title };
             // On a full disk, the record can be written only once the partial files are gone.
             await files.remove(folder).catch(logHidden);
-            const ending = await end(id, folder, cancelled ? NO_OUTPUT : failed).catch((thrown) => thrown);
+            const ending = await end(id, folder, cancelled ? NO_OUTPUT : failedOutput(error)).catch((thrown) => thrown);
             // Another tab's edit removes the files under a build, which is then no failure of its own.
             throw cancelled || ending instanceof Cancelled ? new Cancelled() : error;
         }
@@ -66,9 +72,13 @@ export function createBuilds({ files, locks, pdf, newId }, photos, records) {
         cancel(id);
         const controller = new AbortController();
         controllers.set(id, controller);
+        const project = records.shown(id);
         try {
-            await records.saveEdits(id);
-            await locks.run(buildLock(id), () => run(id, controller.signal, onStep));
+            // Whichever write meets a full disk, even a record's, the user must make room for the whole build.
+            await needingSpace(project && bytesToBuild(project), async () => {
+                await records.saveEdits(id);
+                await locks.run(buildLock(id), () => run(id, controller.signal, onStep));
+            });
         } finally {
             if (controllers.get(id) === controller) controllers.delete(id);
         }

@@ -47,7 +47,14 @@ export function createProjectStore(device) {
     /** One change to one project. Its own outcome is what counts: tidying cannot turn it into a failure. */
     const change = (id, work) => locked(() => work().finally(() => showAndTidy(id).catch(logHidden)));
 
-    const builds = createBuilds(device, photos, { change, readChecked, readOrThrow, commit, saveEdits });
+    const builds = createBuilds(device, photos, {
+        change,
+        readChecked,
+        readOrThrow,
+        commit,
+        saveEdits,
+        shown: shown.project,
+    });
 
     const rebuildIndex = () => locked(stored.rebuildIndex).catch(logHidden);
 

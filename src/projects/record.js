@@ -13,6 +13,8 @@ export const NAME_LENGTH = 60;
 const NOTES_LENGTH = 2000;
 
 export const NO_OUTPUT = { state: 'none', files: [] };
+/** Its `error` is part of the stored format, and is not shown: it must stay as it is, whatever the message becomes. */
+export const NO_SPACE_OUTPUT = { state: 'failed', files: [], error: 'Not enough space' };
 export const MISSING_OUTPUT = { ...NO_OUTPUT, error: 'The built files have gone missing' };
 
 const textUpTo = (length, message) => v.check((text) => characterCount(text) <= length, message);

@@ -29,6 +29,7 @@ export function createShownProjects() {
     return {
         snapshot,
         subscribe,
+        project: shown,
         setUnreadable: (unreadableIds) => publish({ unreadableIds }),
         setDuplicateError: (duplicateError) =>
             duplicateError !== snapshot().duplicateError && publish({ duplicateError }),

@@ -1,17 +1,16 @@
 import { useEffect } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import Button from '../components/common/Button';
-import AppText from '../components/common/AppText';
 import ButtonRow from '../components/common/ButtonRow';
 import Notice from '../components/common/Notice';
 import Screen from '../components/common/Screen';
 import FileRow from '../components/files/FileRow';
+import NoFiles from '../components/files/NoFiles';
 import SaveToFolder from '../components/files/SaveToFolder';
 import useShare from '../components/files/useShare';
 import { useStore } from '../components/projects/ProjectsProvider';
 import saveToFolder from '../device/saveToFolder';
-import { whyNoFiles } from '../projects/builds';
 import { shared } from '../styles/theme';
 
 export default function Files({ project, navigation }) {
@@ -28,11 +27,7 @@ export default function Files({ project, navigation }) {
     if (output.state !== 'ready') {
         return (
             <Screen title="Files">
-                <View style={shared.centred}>
-                    {output.error && <Notice title={output.error} detail={whyNoFiles(project)} />}
-                    <AppText kind="heading">Build to create files</AppText>
-                    <Button quiet label="Go to the Editor" onPress={() => navigation.goBack()} />
-                </View>
+                <NoFiles project={project} navigation={navigation} />
             </Screen>
         );
     }

@@ -1,5 +1,6 @@
 import { createLocks } from '../../src/device/locks';
-import { Cancelled } from '../../src/utilities/errors';
+import { whyNoFiles } from '../../src/projects/builds';
+import { Cancelled, NoSpaceError } from '../../src/utilities/errors';
 import { card } from '../support/pictures';
 import { launch, newDevice, oneProject, pathsIn, pathsOf, prepared } from '../support/store';
 
@@ -129,6 +130,26 @@ describe('a full disk', () => {
         expect(pathsIn(device)).toEqual(pathsOf(app.projects()));
     });
 
+    test.each([
+        ['to start the build', {}],
+        ['to save an edit first', { notes: 'Unsaved' }],
+    ])('with no room even %s, the message is for the whole build', async (_, changes) => {
+        const { app, device, id } = await oneProject();
+        await app.edit(id, { params: { samples: 512 } });
+        jest.spyOn(device.storage, 'set').mockRejectedValue(new NoSpaceError());
+        await app.edit(id, changes);
+        await expect(app.build(id)).rejects.toMatchObject({ detail: expect.stringContaining('about 45 MB') });
+    });
+
+    test('is stored as it always was, whatever its message says', async () => {
+        const { app, device, id } = await oneProject();
+        device.pdf.render = () => Promise.reject(Object.assign(new NoSpaceError(), { message: 'Storage is full' }));
+        await expect(app.build(id)).rejects.toThrow(NoSpaceError);
+        const project = (await launch(device)).project(id);
+        expect(project.output).toEqual({ state: 'failed', files: [], error: 'Not enough space' });
+        expect(whyNoFiles(project).detail).toContain('about 8 MB');
+    });
+
     test('Cancel frees the partial files even if the record cannot be written', async () => {
         const { app, device, id } = await oneProject();
         function fillAndCancel(step) {
@@ -223,6 +244,18 @@ test('the list has the project that was changed last on top, also after a relaun
     for (const each of [app, await launch(device)]) {
         expect(each.projects().map(({ name }) => name)).toEqual(['First', 'Third', 'Second']);
     }
+});
+
+test('a new photo gives its project a new date', async () => {
+    jest.useFakeTimers({ doNotFake: ['setTimeout'], now: new Date('2027-01-01') });
+    const { app, id } = await oneProject();
+    jest.setSystemTime(new Date('2027-02-03'));
+    await app.replacePhoto(id, prepared());
+    jest.useRealTimers();
+    expect(app.project(id)).toMatchObject({
+        createdAt: expect.stringMatching(/^2027-01-01/),
+        updatedAt: expect.stringMatching(/^2027-02-03/),
+    });
 });
 
 test.each([
