@@ -96,6 +96,15 @@ test('sharing passes the type and an anchor, once for a double tap', async () =>
     ]);
 });
 
+test('sharing works again after a share, and after one that failed', async () => {
+    const options = { mimeType: 'model/stl', point: { x: 5, y: 6 } };
+    await share.file('p/a.stl', options);
+    shareAsync.mockRejectedValueOnce(new Error('No app takes it'));
+    await expect(share.file('p/b.stl', options)).rejects.toThrow('No app takes it');
+    await share.file('p/c.stl', options);
+    expect(shareAsync.mock.calls.map(([uri]) => uri.slice(-5))).toEqual(['a.stl', 'b.stl', 'c.stl']);
+});
+
 test("the app's core loads with Expo's TextDecoder, which knows only UTF-8", () => {
     expect(() => new TextDecoder('latin1')).toThrow();
     jest.isolateModules(() => {

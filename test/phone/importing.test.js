@@ -1,3 +1,4 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { PNG } from 'pngjs';
 import { Platform } from 'react-native';
@@ -44,11 +45,28 @@ test('the upright size comes from the decoder, and the shrinking ends at the wor
     );
 });
 
-test('a small photo is redrawn at its own size, and the original is left alone', async () => {
+test('a small photo is redrawn at its own size', async () => {
     offerPhoto();
     await importWith('browser');
     expect(system.resizes).toEqual([{ width: 40, height: 30 }]);
-    expect(disk.filesIn('provider')).toEqual(Platform.OS === 'android' ? ['original'] : []);
+});
+
+test.each([
+    ['imported', pngOf(card(40, 30))],
+    ['refused', gif(2)],
+])("a file outside the app's cache may be the user's original, and is left alone once %s", async (_, bytes) => {
+    offerPhoto({ bytes });
+    const uri = disk.plant(Platform.OS === 'ios' ? 'iCloud/Trip.jpg' : 'provider/Trip.jpg', bytes);
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'Trip.jpg', size: bytes.length }] });
+    await Promise.allSettled([importWith('browser')]);
+    expect(disk.read(uri)).toEqual(bytes);
+});
+
+test.each(['jpeg', 'png', 'webp', 'gif', 'bmp', 'heic', 'avif'])('Browse files offers image/%s', async (subtype) => {
+    offerPhoto({ mimeType: `image/${subtype}` });
+    const source = await pickers.browser();
+    expect(source.name).toBe('Trip.jpg');
+    source.discard();
 });
 
 describe('a Display P3 photo', () => {

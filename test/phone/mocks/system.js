@@ -36,19 +36,21 @@ export function offerPhoto({
     upright = { width: 40, height: 30 },
     size = bytes.length,
     fileName = 'IMG_7.HEIC',
+    mimeType = 'image/jpeg',
 } = {}) {
     Object.assign(system, { png, size: upright });
     const picked = (asset) => ({ canceled: false, assets: [asset] });
     const fromLibrary = () =>
         picked({ uri: disk.plant('cache/ImagePicker/copy.jpeg', bytes), fileName, fileSize: size });
     launchImageLibraryAsync.mockImplementation(async () => fromLibrary());
-    getDocumentAsync.mockImplementation(async ({ copyToCacheDirectory }) => {
-        const isCopied = copyToCacheDirectory || Platform.OS === 'ios';
-        return picked({
-            uri: disk.plant(isCopied ? 'cache/DocumentPicker/copy' : 'provider/original', bytes),
-            name: 'Trip.jpg',
-            size,
-        });
+    getDocumentAsync.mockImplementation(async ({ type = '*/*', copyToCacheDirectory = true }) => {
+        // The browser greys out a file of any other type.
+        if (![type].flat().some((each) => [mimeType, 'image/*', '*/*'].includes(each))) return CANCELLED;
+        const original = disk.plant('provider/original', bytes);
+        // iOS always hands over a copy in its Inbox, which lies outside the app's cache.
+        const given = Platform.OS === 'ios' ? disk.plant('tmp/Inbox/copy', bytes) : original;
+        const uri = copyToCacheDirectory ? disk.plant('cache/DocumentPicker/copy', bytes) : given;
+        return picked({ uri, name: 'Trip.jpg', size });
     });
     return { fromLibrary };
 }
