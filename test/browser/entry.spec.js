@@ -160,6 +160,9 @@ test('at 320 × 480, "Use N mm" stays under the finger while the width is being 
     await app.create(cardFile(900, 300));
     await page.setViewportSize({ width: 320, height: 480 });
     await thumb.retype(app.field('Width in mm'), '50');
+    // The keyboard takes its room.
+    await page.setViewportSize({ width: 320, height: 330 });
+    await expect(page.getByTestId('view-Tone')).toBeHidden();
     await thumb.tap(app.button('Use 60 mm'));
     await expect.poll(saved).toMatchObject([{ params: { widthMm: 60 } }]);
     await expect(page.getByTestId('view-Tone')).toBeInViewport();

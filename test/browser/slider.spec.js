@@ -25,6 +25,17 @@ test('so does one from an empty part of a track that starts sideways', async ({ 
     await expectScrollOnly({ app, thumb, saved }, 'Maximum thickness', curve);
 });
 
+test('a finger that comes down on the track drags nothing, even where the browser leaves it the touch', async ({
+    app,
+    thumb,
+}) => {
+    await app.create();
+    await app.slider('Width').evaluate((slider) => (slider.style.touchAction = 'none'));
+    const from = shifted(await centreOf(app.slider('Width')), 80);
+    await thumb.drag(from, shifted(from, -60));
+    await expect(app.field('Width in mm')).toHaveValue('100');
+});
+
 test('a nudge on the track sets nothing, and a tap that barely moves does', async ({ app, page, thumb, saved }) => {
     await app.create();
     const onTrack = async () => shifted(await centreOf(app.slider('Width')), 80);

@@ -18,6 +18,8 @@ const noisy = jpegOf(draw(90, 70, () => 256 * random()));
 const progressive = fs.readFileSync(`${__dirname}/../support/progressive.jpg`);
 // Random colours, written by cjpeg with -sample 2x2: baseline 4:2:0, as cameras write it.
 const subsampled = fs.readFileSync(`${__dirname}/../support/subsampled.jpg`);
+// Faint patches on gray, by cjpeg with -progressive: its scans pass over runs of blocks, some with values to refine.
+const sparse = fs.readFileSync(`${__dirname}/../support/sparse.jpg`);
 const TRAILER = bytesOf('\0\0\x01\nImage_UTC_Data', [0xff, 0xe1, 0xff, 0xda], 'SEFT');
 const track = box('moov', box('trak'));
 const jpeg = jpegOf(card(40, 30));
@@ -32,6 +34,13 @@ const apng = bytesOf(
     chunk('IEND'),
 );
 const withThumbnail = withSegment(jpeg, 0xe1, bytesOf('Exif\0\0', jpegOf(card(8, 8))));
+
+const withLongBox = (file) => bytesOf(file.subarray(0, 20), u32(1), 'mdat', u32(0), u32(19), 'abc', file.subarray(20));
+function gifWithPalettes(frames) {
+    const palette = Array(24).fill(0x2c);
+    const frame = [0x2c, 0, 0, 0, 0, 30, 0, 20, 0, 0x82, ...palette, 2, 2, 0x44, 1, 0];
+    return bytesOf('GIF89a', [30, 0, 20, 0, 0x82, 0, 0], palette, ...Array(frames).fill(frame), ';');
+}
 
 const STILLS = [
     ['JPEG', jpeg, 40, 30],
@@ -49,6 +58,14 @@ const STILLS = [
     ['WebP', webp(400, 300), 400, 300],
     ['WebP with EXIF', webp(400, 300, { exif: exifOf({ orientation: 3 }) }), 400, 300],
     ['WebP of one frame', webp(400, 300, { frames: 1 }), 400, 300],
+    [
+        'BMP with the oldest header',
+        bytesOf('BM', Array(12).fill(0), [12, 0, 0, 0, 200, 0, 150, 0, 1, 0, 24, 0]),
+        200,
+        150,
+    ],
+    ['HEIC with a 64-bit box size', withLongBox(heif(['heic'], 400, 300)), 400, 300],
+    ['GIF whose palettes look like frames', gifWithPalettes(1), 30, 20],
     ['BMP stored top down', bmp(200, -150), 200, 150],
     ['tiled HEIC', heif(['heic', 'mif1'], 400, 300), 400, 300],
     ['HEIC that lists a sequence brand but has no track', heif(['heic', 'hevc'], 400, 300), 400, 300],
@@ -78,6 +95,7 @@ test('40 MB is the largest file', () => {
 
 test.each([
     ['an animated GIF', gif(2), 'animated'],
+    ['an animated GIF with a palette for each frame', gifWithPalettes(2), 'animated'],
     ['an animated PNG', apng, 'animated'],
     ['an animated WebP', webp(4, 3, { frames: 2 }), 'animated'],
     ['an AVIF sequence', bytesOf(heif(['avis', 'avif'], 4, 3), track), 'animated'],
@@ -101,6 +119,7 @@ describe.each([
     ['baseline', noisy],
     ['baseline 4:2:0', subsampled],
     ['progressive', progressive],
+    ['sparse progressive', sparse],
 ])('a %s JPEG with no end marker', (_, whole) => {
     const unmarked = whole.subarray(0, -2);
 

@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { selectionAsync } from 'expo-haptics';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
 import device from '../../src/device';
+import { selectionHaptic } from '../../src/device/haptics';
 import share from '../../src/device/share';
 import { Cancelled } from '../../src/utilities/errors';
 import { nextTask } from '../../src/utilities/pacing';
@@ -33,6 +35,20 @@ test.each([
     await expect(app.build(id, fill)).rejects.toThrow('Not enough space');
     expect(app.project(id).output).toMatchObject({ state: 'failed', error: 'Not enough space' });
     expect([outputFiles(), disk.openHandles]).toEqual([[], 0]);
+});
+
+test.each([
+    ['its wording', 'write failed: ENOSPC (No space left on device)', 1e9],
+    ['the free space, in any language', 'Die Datei konnte nicht gesichert werden.', 1e6],
+])('a full disk is known by %s', async (_, message, reported) => {
+    disk.reported = reported;
+    AsyncStorage.setItem.mockRejectedValueOnce(new Error(message));
+    await expect(device.storage.set('key', 'text')).rejects.toThrow('Not enough space');
+});
+
+test('a device that cannot give a haptic tick is no failure', async () => {
+    selectionAsync.mockRejectedValueOnce(new Error('No vibrator'));
+    await expect(selectionHaptic()).resolves.toBeUndefined();
 });
 
 test('unknown free space does not stop a build', async () => {

@@ -52,12 +52,13 @@ test('a small photo is redrawn at its own size', async () => {
 });
 
 test.each([
-    ['imported', pngOf(card(40, 30))],
-    ['refused', gif(2)],
-])("a file outside the app's cache may be the user's original, and is left alone once %s", async (_, bytes) => {
+    ['imported', pngOf(card(40, 30)), null],
+    ['refused', gif(2), null],
+    ['refused for its stated size', gif(1), 50e6],
+])("a file outside the app's cache may be the user's original, and is left alone once %s", async (_, bytes, size) => {
     offerPhoto({ bytes });
     const uri = disk.plant(Platform.OS === 'ios' ? 'iCloud/Trip.jpg' : 'provider/Trip.jpg', bytes);
-    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'Trip.jpg', size: bytes.length }] });
+    getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri, name: 'Trip.jpg', size }] });
     await Promise.allSettled([importWith('browser')]);
     expect(disk.read(uri)).toEqual(bytes);
 });
@@ -156,6 +157,47 @@ test('a PNG that a full disk cut short is not blamed on the photo', async () => 
     offerPhoto({ png: pngOf(card(40, 30)).subarray(0, 60) });
     await expect(importWith('library')).rejects.toThrow('Not enough space');
 });
+
+test('a nearly full disk is named before a photo is decoded', async () => {
+    offerPhoto();
+    disk.reported = 5e6;
+    await expect(importWith('library')).rejects.toThrow('Not enough space');
+    expect(system.opened).toEqual([]);
+});
+
+test("iOS's copy is deleted, though its path is spelt with /private", async () => {
+    offerPhoto();
+    const { assets } = await launchImageLibraryAsync();
+    launchImageLibraryAsync.mockResolvedValue({
+        assets: [{ ...assets[0], uri: assets[0].uri.replace('///', '///private/') }],
+    });
+    await importWith('library');
+    expect(disk.filesIn('cache')).toEqual([]);
+});
+
+test('two imports never hold their bitmaps at the same time', async () => {
+    const { fromLibrary } = offerPhoto();
+    const [{ uri }] = fromLibrary().assets;
+    const decodes = [decoder.decode({ uri }, {}), decoder.decode({ uri }, {})];
+    await Promise.race(decodes);
+    expect(system.resizes).toHaveLength(1);
+    await Promise.all(decodes);
+    sweepCache();
+});
+
+if (Platform.OS === 'android') {
+    test('a file that is too large is refused without being copied', async () => {
+        offerPhoto({ size: 50e6 });
+        const source = await pickers.browser();
+        expect([source.statedBytes, disk.filesIn('cache')]).toEqual([50e6, []]);
+    });
+
+    test('a disk that fills while a file is copied in asks for room for that file too', async () => {
+        offerPhoto({ size: 30e6 });
+        disk.room = 10;
+        await expect(importWith('browser')).rejects.toMatchObject({ detail: expect.stringContaining('about 50 MB') });
+    });
+}
 
 test("a picker's failure has its own message", async () => {
     launchImageLibraryAsync.mockRejectedValue(new Error('Cannot load representation of type public.heic'));

@@ -69,7 +69,9 @@ class Entry {
     get path() {
         if (Platform.OS === 'android' && /[[\]|]/.test(this.uri)) throw new Error('Illegal character in path');
         if (isDocument(this.uri)) return path.join(root, disk.isStickOut ? 'gone' : 'stick', documentPath(this.uri));
-        return this.uri.startsWith('content://') ? path.join(root, this.uri.slice(10)) : fileURLToPath(this.uri);
+        return this.uri.startsWith('content://')
+            ? path.join(root, this.uri.slice(10))
+            : fileURLToPath(this.uri.replace('///private/', '///'));
     }
     get stats() {
         return fs.statSync(this.path, { throwIfNoEntry: false });
