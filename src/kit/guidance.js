@@ -39,7 +39,7 @@ export const READING_THE_COUPON = {
         ...numbered([
             "Read both values from this coupon's own report before you change anything: a change deletes it, and the next has other steps.",
             `Hold the coupon in front of the light that you will use. Step 0 is the thin end: count ${mm(COUPON.stepMm)} a step from there.`,
-            `Minimum is the thinnest step that glows evenly, with no glare or pinholes. If step 0 already does, keep it. If that step is over ${mm(minThkMm.max)}, use ${minThkMm.max}.`,
+            `Minimum is the thinnest step that glows evenly, with no glare or pinholes. If step 0 already does, keep that. Use at most ${mm(minThkMm.max)}.`,
             `Maximum is the first step as dark as you want black to be. If that is under ${mm(maxThkMm.min)}, use ${maxThkMm.min}. If none is dark enough, use more, up to ${maxThkMm.max}, and print the new coupon.`,
             'Only now type both thicknesses, to two decimals, and Build.',
         ]),
