@@ -21,7 +21,8 @@ export default function FormScroll({ style, contentStyle, children }) {
             const { top, height: room } = shown.current;
             // The least move that shows it. If it is too tall, its foot has the error.
             const target = Math.max(y + height + GAP - room, Math.min(top, y - GAP));
-            if (target !== top) scroll.current?.scrollTo({ y: target, animated: false });
+            // Even if that is `top`, which lags behind a scroll that was just made.
+            scroll.current?.scrollTo({ y: target, animated: false });
         });
     }, []);
 
