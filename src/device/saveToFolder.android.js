@@ -20,7 +20,7 @@ function newFolderIn(parent, name) {
 }
 
 /** A disk's folders have ids such as "primary:Documents/Lake (1)". Other providers' may be mere numbers. */
-function placeOf(folder, name) {
+function shownPath(folder, name) {
     const id = decodeURIComponent(folder.uri.split('/').filter(Boolean).pop());
     return id.includes(name) ? id.slice(id.indexOf(':') + 1) : name;
 }
@@ -35,7 +35,7 @@ function undone(folder, name, cause) {
         return new UserError(title, `Nothing was saved. ${remedy}`, { cause });
     } catch (error) {
         logHidden(error);
-        const leftOver = `The folder “${placeOf(folder, name)}” is incomplete: delete it, and print nothing from it.`;
+        const leftOver = `The folder “${shownPath(folder, name)}” is incomplete: delete it, and print nothing from it.`;
         return new UserError(title, `${leftOver} ${remedy}`, { cause });
     }
 }
@@ -54,5 +54,5 @@ export default async function saveToFolder(paths, name, onPicked) {
     } catch (error) {
         throw undone(folder, name, error);
     }
-    return placeOf(folder, name);
+    return shownPath(folder, name);
 }

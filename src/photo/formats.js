@@ -9,6 +9,7 @@ import { checkPartCount } from './refusals';
 
 // A PNG, GIF or WebP states its size within these. image-dimensions copies and searches all that it is given.
 const HEAD_BYTES = 64;
+const BRAND_LIST_BYTES = 256;
 const SEQUENCE_BRANDS = ['msf1', 'avis', 'hevc', 'hevx', 'hevm', 'hevs'];
 // How HEIC and AVIF name an alpha plane, as against a depth or gain map.
 const ALPHA_PLANES = ['urn:mpeg:hevc:2015:auxid:1', 'urn:mpeg:mpegB:cicp:systems:auxiliary:alpha'];
@@ -68,7 +69,7 @@ function* readHeif(bytes) {
         'bytes of brands and links',
     );
 
-    const brands = asciiAt(boxes('ftyp')[0].data, 0, HEAD_BYTES * 4);
+    const brands = asciiAt(boxes('ftyp')[0].data, 0, BRAND_LIST_BYTES);
     const namesAlpha = ({ data }) => ALPHA_PLANES.some((name) => asciiAt(data, 4, name.length) === name);
     return {
         ...imageDimensionsFromData(bytes.subarray(0, boxes('meta')[0]?.end ?? 0)),

@@ -6,7 +6,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { palette, TOUCH } from '../../styles/theme';
 import Tappable from '../common/Tappable';
-import { useDrag, useStillTap } from './sliderTouches';
+import { isOnThumb, useDrag, useStillTap } from './sliderTouches';
 
 const THUMB = 20;
 // With the margins of the list and its card, this keeps the thumb out of Android's Back zone: 40 points at each edge.
@@ -33,7 +33,7 @@ export default function RangeSlider({ form, name, label, range, step, band, valu
 
     const drag = useDrag(form, name, thumbX, (x) => valueAt(x, width, range, step));
     // A tap on the thumb would only nudge it.
-    const tap = useStillTap((x) => Math.abs(x - thumbX) > TOUCH / 2 && save(valueAt(x, width, range, step)));
+    const tap = useStillTap((x) => !isOnThumb(x, thumbX) && save(valueAt(x, width, range, step)));
 
     function onKeyDown(event) {
         if (!STEPS_BY_KEY[event.key]) return;

@@ -12,6 +12,8 @@ const DECIDING_DISTANCE = 10;
 const STILL_DISTANCE = 8;
 const REACH = TOUCH / 2;
 
+export const isOnThumb = (x, thumbX) => Math.abs(x - thumbX) <= REACH;
+
 /** A drag outlasts the renders that it causes, so it keeps the slider as it was when it was touched. */
 function createDrag(form, name, keepInView) {
     // The value under the pointer, or null if this touch is no drag.
@@ -20,7 +22,7 @@ function createDrag(form, name, keepInView) {
 
     return (thumbX, valueAt) => ({
         touch({ x: touchedX, pointerType }) {
-            if (Math.abs(touchedX - thumbX) <= REACH) valueUnder = ({ x }) => valueAt(thumbX + x - touchedX);
+            if (isOnThumb(touchedX, thumbX)) valueUnder = ({ x }) => valueAt(thumbX + x - touchedX);
             else valueUnder = pointerType === PointerType.MOUSE ? ({ x }) => valueAt(x) : null;
         },
         start(pointer) {
