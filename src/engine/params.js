@@ -17,15 +17,15 @@ export const RANGES = {
     gamma: { min: 0.3, max: 3, decimals: 2 },
 };
 
+export const NEUTRAL_TONE = { brightness: 0, contrast: 1, gamma: 1 };
+
 export const DEFAULT_PARAMS = {
     widthMm: 100,
     shape: 'flat',
     minThkMm: 0.8,
     maxThkMm: 3,
     border: false,
-    brightness: 0,
-    contrast: 1,
-    gamma: 1,
+    ...NEUTRAL_TONE,
     flipH: false,
     invert: false,
     samples: 512,

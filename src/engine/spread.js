@@ -1,11 +1,14 @@
 // Spread the tones: the Brightness, Contrast and Gamma that bring a picture's used grays across the thickness range.
+// Toned values run from 0 for black to 1 for white, before Invert.
 import { RANGES } from './params';
 import { applyTone } from './tone';
 
-// As shares of the way from black to white. They are symmetric, so they hold with Invert on.
-const AIMS = { darkest: 0.03, lightest: 0.97, median: 0.5 };
-const MEDIAN_WEIGHT = 0.5;
+const AIMS = { darkest: 0.03, lightest: 0.97, leastMedian: 0.4 };
+// Without a cost of its own, an extreme gamma would be chosen for a slight gain at the ends.
+const WEIGHTS = { median: 0.5, gamma: 0.02 };
+const GROUND_LEVELS = { spread: 12, black: 5 };
 const ENOUGH_SHARE = 0.5;
+const DARK = 0.25;
 const WORTHWHILE_GAIN = 0.1;
 
 // Brightness is searched finely: under a high gamma, a hundredth of it moves black by a fifth of the range.
@@ -17,62 +20,77 @@ function choicesOf(name) {
     return Array.from({ length }, (_, i) => (first + i * HUNDREDTHS[name]) / 100);
 }
 
-/** How far the picture's darkest or lightest gray is pushed past black or white, as a share of the way between. */
-function overshoot({ darkest, lightest }, brightness, contrast) {
+/** Paper or a night sky, which lightening would only turn gray. */
+const hasPlainGround = ({ low, median, high }) => high - low <= GROUND_LEVELS.spread || median < GROUND_LEVELS.black;
+
+function clips({ darkest, lightest }, brightness, contrast) {
     const fromMiddle = (gray) => Math.abs((gray / 255 - 0.5) * contrast + brightness);
-    return Math.max(fromMiddle(darkest), fromMiddle(lightest)) - 0.5;
+    return Math.max(fromMiddle(darkest), fromMiddle(lightest)) > 0.5 + 1e-9;
 }
 
-/**
- * The `tone` that comes nearest to the aims without clipping, and the `widestShare` of the range that any tone reaches.
- * They depend on the picture's used grays alone, so search once for each picture.
- */
+/** The tone that comes nearest to the aims without clipping. */
 export function findSpread(used) {
     const { darkest, lightest, median } = used;
-    const medianWeight = median === null ? 0 : MEDIAN_WEIGHT;
+    const medianWeight = hasPlainGround(used) ? 0 : WEIGHTS.median;
     const [allBrightnesses, gammas] = [choicesOf('brightness'), choicesOf('gamma')];
-    let [tone, leastMiss, widestShare] = [null, Infinity, 0];
+    let [tone, leastMiss] = [null, Infinity];
     for (const contrast of choicesOf('contrast')) {
-        // The widest share may come with one step of clipping. More than that only loses range.
-        const brightnesses = allBrightnesses.filter((each) => overshoot(used, each, contrast) <= 0.01);
-        const clips = brightnesses.map((each) => overshoot(used, each, contrast) > 1e-9);
+        const brightnesses = allBrightnesses.filter((each) => !clips(used, each, contrast));
         // A brightness acts as a shift of the grays does, so one pass of the tone curve tries them all.
         const grays = brightnesses.flatMap((each) =>
-            [darkest, lightest, median ?? 0].map((gray) => gray + (255 * each) / contrast),
+            [darkest, lightest, median].map((gray) => gray + (255 * each) / contrast),
         );
         for (const gamma of gammas) {
             const toned = applyTone(grays, { brightness: 0, contrast, gamma }, 0, 1);
+            const gammaCost = WEIGHTS.gamma * Math.log(gamma) ** 2;
             for (let i = 0; i < brightnesses.length; i++) {
-                const dark = toned[3 * i];
-                const light = toned[3 * i + 1];
                 const miss =
-                    (dark - AIMS.darkest) ** 2 +
-                    (light - AIMS.lightest) ** 2 +
-                    medianWeight * (toned[3 * i + 2] - AIMS.median) ** 2;
-                if (light - dark > widestShare) widestShare = light - dark;
-                if (miss >= leastMiss || clips[i]) continue;
+                    (toned[3 * i] - AIMS.darkest) ** 2 +
+                    (toned[3 * i + 1] - AIMS.lightest) ** 2 +
+                    medianWeight * Math.max(0, AIMS.leastMedian - toned[3 * i + 2]) ** 2 +
+                    gammaCost;
+                if (miss >= leastMiss) continue;
                 leastMiss = miss;
                 tone = { brightness: brightnesses[i], contrast, gamma };
             }
         }
     }
-    return { tone, widestShare };
+    return tone;
 }
 
-/** The share of the thickness range that the used grays come to. */
-function usedShare({ darkest, lightest }, { brightness, contrast, gamma }) {
-    const [dark, light] = applyTone([darkest, lightest], { brightness, contrast, gamma }, 0, 1);
-    return light - dark;
+// The search depends on the grays alone, and advice is asked for at each saved edit.
+const searched = new WeakMap();
+
+function spreadOf(used) {
+    if (!searched.has(used)) searched.set(used, findSpread(used));
+    return searched.get(used);
+}
+
+/** The `share` of the thickness range that a tone gives these grays, and where it puts their `high` percentile. */
+function outcome(used, { brightness, contrast, gamma }) {
+    const [dark, light, high] = applyTone(
+        [used.darkest, used.lightest, used.high],
+        { brightness, contrast, gamma },
+        0,
+        1,
+    );
+    return { share: light - dark, high };
 }
 
 /**
- * What to tell of a picture that uses under half the range, given its `spread` from findSpread: 'spread' if that is
- * worth a tap, 'plain' if it has one tone, 'photoApp' if no setting brings it to half, and otherwise null.
+ * What to tell of a picture as it stands, or null. Its `kind` is 'dark' or 'faint' with the `tone` to offer, 'photoApp'
+ * if it is faint and a tap would gain too little, or 'plain' if it has one tone.
  */
-export function adviceFor(used, spread, params) {
-    const share = usedShare(used, params);
-    if (share >= ENOUGH_SHARE) return null;
-    if (used.lightest - used.darkest < 1) return 'plain';
-    if (usedShare(used, spread.tone) - share >= WORTHWHILE_GAIN) return 'spread';
-    return spread.widestShare < ENOUGH_SHARE ? 'photoApp' : null;
+export function adviceFor(used, params) {
+    if (used.lightest - used.darkest < 1) return { kind: 'plain' };
+    const now = outcome(used, params);
+    const isFaint = now.share < ENOUGH_SHARE;
+    const isDark = now.high < DARK && !params.invert && !hasPlainGround(used);
+    if (!isFaint && !isDark) return null;
+
+    const tone = spreadOf(used);
+    const after = outcome(used, tone);
+    if (isDark && after.high - now.high >= WORTHWHILE_GAIN) return { kind: 'dark', tone };
+    if (!isFaint) return null;
+    return after.share - now.share >= WORTHWHILE_GAIN ? { kind: 'faint', tone } : { kind: 'photoApp' };
 }

@@ -23,7 +23,7 @@ export default function Editor({ project, navigation }) {
     const { id, photo } = project;
     const { form, values: params, inError, isTyping } = useParamsForm(project);
     const { size, previewSize } = useSizes(photo, params, inError.includes('widthMm'));
-    const used = useUsedGrays(project);
+    const used = useUsedGrays({ photo, params });
     const [{ replacing, fitting }, setDialog] = useState({});
     const { build, dialog: building } = useBuild(project, navigation);
 

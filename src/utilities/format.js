@@ -3,7 +3,7 @@ export const decimal = (value, decimals = 2) => String(Number(value.toFixed(deci
 
 export const mm = (value, decimals) => `${decimal(value, decimals)} mm`;
 
-export const mmRange = ({ min, max }) => (min === max ? mm(min) : `${decimal(min)}–${mm(max)}`);
+export const mmRange = ({ min, max }) => (decimal(min) === decimal(max) ? mm(min) : `${decimal(min)}–${mm(max)}`);
 
 /** For an upper limit, which must not read lower than it is. */
 export const roundedUp = (value) => Math.ceil(Number((10 * value).toFixed(6))) / 10;

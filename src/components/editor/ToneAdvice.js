@@ -1,14 +1,15 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { adviceFor, findSpread } from '../../engine/spread';
+import { adviceFor } from '../../engine/spread';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 
 const WORDS = {
-    spread: { title: 'Uses under half the thickness range' },
+    dark: { title: 'Most of this picture is dark' },
+    faint: { title: 'This picture has little contrast' },
     photoApp: {
-        title: 'Too faint for these controls',
+        title: 'This picture is faint',
         detail: 'Add contrast in a photo app, then Replace photo, under Notes.',
     },
     plain: { title: 'The picture is all one tone', detail: 'It will print as a plain panel.' },
@@ -16,18 +17,15 @@ const WORDS = {
 
 /**
  * A screen shows a dark photo well enough that its print would come as a surprise. `params` are the saved ones, so
- * this neither comes nor goes under a slider.
+ * this neither comes nor goes under a tone's slider.
  */
 function ToneAdvice({ form, used, params }) {
-    const spread = useMemo(() => findSpread(used), [used]);
-    const advice = adviceFor(used, spread, params);
+    const advice = adviceFor(used, params);
     if (!advice) return null;
     return (
         <View style={styles.margin}>
-            <Notice beside {...WORDS[advice]}>
-                {advice === 'spread' && (
-                    <Button label="Spread the tones" onPress={() => form.saveValues(spread.tone)} />
-                )}
+            <Notice beside {...WORDS[advice.kind]}>
+                {advice.tone && <Button label="Spread the tones" onPress={() => form.saveValues(advice.tone)} />}
             </Notice>
         </View>
     );

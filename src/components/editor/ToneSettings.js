@@ -1,3 +1,5 @@
+import { NEUTRAL_TONE } from '../../engine/params';
+import Button from '../common/Button';
 import Fact from '../common/Fact';
 import TitledCard from '../common/TitledCard';
 import { usedThicknessLabel } from '../model/useUsedGrays';
@@ -11,6 +13,7 @@ export default function ToneSettings({ form, used, params }) {
             <NumberSetting form={form} name="brightness" value={params.brightness} />
             <NumberSetting form={form} name="contrast" value={params.contrast} />
             <NumberSetting form={form} name="gamma" value={params.gamma} hint={gammaHint} />
+            <Button quiet label="Reset tones" onPress={() => form.saveValues(NEUTRAL_TONE)} />
             <Fact label="Thickness used" testID="thickness-used" value={usedThicknessLabel(used, params)} />
             <ToggleSetting form={form} name="flipH" label="Flip" hint="Mirror left to right" value={params.flipH} />
             <ToggleSetting

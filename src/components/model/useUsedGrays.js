@@ -8,7 +8,7 @@ import useSamples from './useSamples';
 
 export const usedThicknessLabel = (used, params) => (used ? mmRange(usedThickness(used, params)) : '–');
 
-/** A saved project's used grays, once its photo has loaded. From the export's samples, so that the kit says the same. */
+/** The used grays, once the photo has loaded. From the export's samples, so that the kit says the same. */
 export default function useUsedGrays({ photo, params }) {
     const size = exportSize(photo, params);
     const { gridW, gridH } = size;
