@@ -1,5 +1,6 @@
 import { strFromU8 } from 'fflate';
 
+import { NEUTRAL_TONE } from '../engine/params';
 import { logHidden, UserError } from '../utilities/errors';
 import { buildLock, createBuilds } from './builds';
 import { LIMIT_NOTICE, PROJECT_LIMIT } from './limit';
@@ -46,6 +47,24 @@ export function createProjectStore(device) {
 
     /** One change to one project. Its own outcome is what counts: tidying cannot turn it into a failure. */
     const change = (id, work) => locked(() => work().finally(() => showAndTidy(id).catch(logHidden)));
+
+    /** Writes all of a project's waiting edits as one, so quick typing does not queue up a write for each key. */
+    async function writeEdits(id) {
+        const changes = shown.unsavedEdits(id);
+        if (!changes) return;
+        try {
+            const record = await readChecked(id);
+            const next = record && edited(record, changes);
+            if (next !== record) await commit(next);
+            shown.markSaved(id, changes);
+        } catch (error) {
+            shown.markUnsaved(id, error);
+            throw error;
+        }
+        await showAndTidy(id).catch(logHidden);
+    }
+
+    const saveEdits = (id) => locked(() => writeEdits(id));
 
     const builds = createBuilds(device, photos, {
         change,
@@ -115,11 +134,13 @@ export function createProjectStore(device) {
         }
     }
 
+    /** The tone was chosen for the old photo, and goes with it. */
     const replacePhoto = (id, prepared) =>
         change(id, async () => {
+            await writeEdits(id);
             const record = await readOrThrow(id);
             const photo = await photos.save(photoFolder(id, newId()), prepared);
-            await commit({ ...edited(record, { photo }), isExample: false });
+            await commit({ ...edited(record, { photo, params: NEUTRAL_TONE }), isExample: false });
             builds.cancel(id);
         });
 
@@ -131,24 +152,6 @@ export function createProjectStore(device) {
             shown.show(id, null);
         });
         await rebuildIndex();
-    }
-
-    /** Saves all of a project's waiting edits as one, so quick typing does not queue up a write for each key. */
-    function saveEdits(id) {
-        return locked(async () => {
-            const changes = shown.unsavedEdits(id);
-            if (!changes) return;
-            try {
-                const record = await readChecked(id);
-                const next = record && edited(record, changes);
-                if (next !== record) await commit(next);
-                shown.markSaved(id, changes);
-            } catch (error) {
-                shown.markUnsaved(id, error);
-                throw error;
-            }
-            await showAndTidy(id).catch(logHidden);
-        });
     }
 
     /** Takes any of `name`, `notes` and some `params`. They show at once, and stay, with the error, if saving fails. */

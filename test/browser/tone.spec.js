@@ -76,6 +76,16 @@ test('Reset tones takes a spread back, also over a refused value, and changes no
     await expect(app.button('Build')).toBeEnabled();
 });
 
+test('a new photo starts from neutral tones, as the sheet says beforehand', async ({ app, page }) => {
+    await app.create(ramp(0, 64));
+    await app.tap('Spread the tones', 'Notes', 'Replace photo');
+    await expect(app.text('Brightness, Contrast and Gamma will be reset')).toBeVisible();
+    await app.choose(ramp(0, 256));
+    await app.button('Build').waitFor();
+    expect(await tonesIn(app)).toEqual(['0', '1', '1']);
+    await expect(page.getByTestId('thickness-used')).toHaveText('0.8–3 mm');
+});
+
 test('the thickness used follows a width that is being typed, whose border covers more of the photo', async ({
     app,
     page,

@@ -72,6 +72,39 @@ describe('output', () => {
     });
 });
 
+describe('a replacement', () => {
+    const TUNED = { brightness: 0.5, contrast: 2, gamma: 3, widthMm: 120, shape: 'arc30', flipH: true, invert: true };
+    const RESET = { ...TUNED, brightness: 0, contrast: 1, gamma: 1 };
+
+    test('resets the tone in the write that names the new photo, and keeps every other setting', async () => {
+        const { app, device, id } = await oneProject();
+        await app.edit(id, { params: TUNED });
+        const set = jest.spyOn(device.storage, 'set');
+        await app.replacePhoto(id, prepared(card(30, 20)));
+        expect(set.mock.calls.map(([, text]) => JSON.parse(text))).toMatchObject([
+            { params: RESET, photo: { widthPx: 30 } },
+        ]);
+    });
+
+    test('also resets a tone that had failed to save', async () => {
+        const { app, device, id } = await oneProject();
+        jest.spyOn(device.storage, 'set').mockRejectedValueOnce(new Error('busy'));
+        await app.edit(id, { params: TUNED });
+        await app.replacePhoto(id, prepared());
+        for (const each of [app, await launch(device)]) expect(each.project(id).params).toMatchObject(RESET);
+    });
+
+    test('changes nothing if it fails', async () => {
+        const { app, device, id } = await oneProject();
+        await app.edit(id, { params: TUNED });
+        await app.build(id);
+        const before = app.project(id);
+        jest.spyOn(device.storage, 'set').mockRejectedValueOnce(new Error('busy'));
+        await expect(app.replacePhoto(id, prepared())).rejects.toThrow('busy');
+        for (const each of [app, await launch(device)]) expect(each.project(id)).toEqual(before);
+    });
+});
+
 test('building a project whose kit is current touches nothing, whatever then happens', async () => {
     const { app, device, id } = await readyProject();
     const [before, paths] = [app.project(id), pathsIn(device)];

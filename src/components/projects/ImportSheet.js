@@ -27,7 +27,12 @@ export default function ImportSheet({ replaceId, isExample, pick, onDone, onCanc
             buttons={<Button quiet label="Cancel" disabled={isSaving} onPress={onCancel} />}
             onDismiss={() => isSaving || onCancel()}
         >
-            {replaceId && <AppText>The present photo and any built files will go. The settings stay.</AppText>}
+            {replaceId && (
+                <AppText>
+                    The present photo and any built files will go, and Brightness, Contrast and Gamma will be reset. The
+                    other settings stay.
+                </AppText>
+            )}
             {error && (
                 <Notice {...explain(error, 'The photo could not be imported')}>
                     {error instanceof PhotoAccessDenied && (
