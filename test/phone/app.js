@@ -4,6 +4,7 @@ import { AppState, Dimensions } from 'react-native';
 
 import App from '../../App';
 import device from '../../src/device';
+import { readStl } from '../support/stl';
 import { oneProject } from '../support/store';
 
 export const SLOW = { timeout: 30_000 };
@@ -41,3 +42,10 @@ export async function openProject(width = 390, height = 844) {
 }
 
 export const savedRecord = async (id) => JSON.parse(await device.storage.get(`project/${id}`));
+
+/** The width of the STL, once a build has reached the Files page. */
+export async function builtWidth(id) {
+    await button('Share ZIP');
+    const { output } = await savedRecord(id);
+    return readStl(await device.files.read(output.files[0].path)).size[0];
+}

@@ -13,15 +13,18 @@ export function placeOf(event) {
     return x ? { x, y } : undefined;
 }
 
-/** A button unless told otherwise. It ends any entry, counts a double tap once, and dims when pressed or disabled. */
-export default function Tappable({ style, disabled = false, dimsWhenPressed = true, onPress, ...props }) {
+/**
+ * A button unless told otherwise. It ends any entry, counts a double tap once, and dims when pressed or disabled.
+ * One that `isDraggable` neither dims nor ends entries: iOS may press it as a drag is let go, before that is saved.
+ */
+export default function Tappable({ style, disabled = false, isDraggable, onPress, ...props }) {
     const form = useContext(ScreenForm);
 
     function press(event) {
         const place = placeOf(event);
         if (place) shieldAround(place);
         // The field's own blur would come too late for what the press does.
-        form?.saveTyped();
+        if (!isDraggable) form?.endEntries();
         Keyboard.dismiss();
         onPress(event);
     }
@@ -41,7 +44,7 @@ export default function Tappable({ style, disabled = false, dimsWhenPressed = tr
         <Pressable
             role="button"
             disabled={disabled}
-            style={({ pressed }) => [style, pressed && dimsWhenPressed && shared.pressed, disabled && shared.disabled]}
+            style={({ pressed }) => [style, pressed && !isDraggable && shared.pressed, disabled && shared.disabled]}
             onPress={press}
             {...forBrowsers}
             {...props}

@@ -5,39 +5,52 @@ import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { AppState } from 'react-native';
 
-/** A draft is its `text`, and that text's `value` or `error`. Only the methods that are named `save…` save. */
+/** A draft is its `text`, and that text's `value` or `error`. */
 function createForm({ control, getValues, setValue }, parsers, save, setTyping) {
+    const names = Object.keys(parsers);
+    // The fields whose latest touch may still drag. A finger that stays down cannot revive a drag that was ended.
+    const draggable = new Set();
     const dropDraft = (name) => getValues(name) && setValue(name, null);
+    const draggedValue = (name) => (getValues(name)?.isDragged ? getValues(name).value : null);
 
-    /** Ends every entry, and saves what was typed together with `changes`. A refused text stays, with its error. */
-    function saveTypedAnd(changes) {
+    /** Saves what was typed together with `changes`. A refused text stays, with its error, and other drags go on. */
+    function saveValues(changes) {
         const values = {};
-        for (const name of Object.keys(parsers)) {
+        for (const name of names) {
             const draft = getValues(name);
-            if (!draft || (draft.error && !(name in changes))) continue;
-            // A drag is no choice until it is let go.
-            if (!draft.isDragged) values[name] = draft.value;
-            dropDraft(name);
+            if (draft && !draft.error && !draft.isDragged) values[name] = draft.value;
         }
         Object.assign(values, changes);
+        Object.keys(values).forEach(dropDraft);
         if (Object.keys(values).length > 0) save(values);
+    }
+
+    function dropDragged(name) {
+        draggable.delete(name);
+        if (draggedValue(name) !== null) dropDraft(name);
     }
 
     return {
         control,
         setTyping,
         dropDraft,
-        draftTyped: (name, text) => setValue(name, { text, ...parsers[name](text) }),
-        draftDragged(name, value) {
-            const draft = getValues(name);
-            if (!draft?.isDragged || draft.value !== value)
-                setValue(name, { text: String(value), value, isDragged: true });
+        dropDragged,
+        allowDrag: (name) => draggable.add(name),
+        draftTyped(name, text) {
+            draggable.delete(name);
+            setValue(name, { text, ...parsers[name](text) });
         },
-        saveValues: saveTypedAnd,
-        saveTyped: () => saveTypedAnd({}),
-        saveDragged(name) {
-            const draft = getValues(name);
-            if (draft?.isDragged) saveTypedAnd({ [name]: draft.value });
+        draftDragged(name, value) {
+            if (!draggable.has(name) || draggedValue(name) === value) return;
+            setValue(name, { text: String(value), value, isDragged: true });
+        },
+        saveValues,
+        saveTyped: () => saveValues({}),
+        saveDragged: (name) => draggedValue(name) !== null && saveValues({ [name]: draggedValue(name) }),
+        /** A drag is no choice until it is let go, so this undoes it. */
+        endEntries() {
+            names.forEach(dropDragged);
+            saveValues({});
         },
     };
 }
@@ -56,10 +69,10 @@ export default function useEntryForm(saved, parsers, save) {
 
     // Unmounting is the end of the back gesture and of Android's back button.
     useEffect(() => {
-        const subscription = AppState.addEventListener('change', (state) => state !== 'active' && form.saveTyped());
+        const subscription = AppState.addEventListener('change', (state) => state !== 'active' && form.endEntries());
         return () => {
             subscription.remove();
-            form.saveTyped();
+            form.endEntries();
         };
     }, [form]);
 

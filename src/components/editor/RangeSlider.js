@@ -63,7 +63,7 @@ export default function RangeSlider({ form, name, label, range, step, band, valu
                     aria-label={label}
                     aria-valuetext={unit ? `${value} ${unit}` : String(value)}
                     style={styles.target}
-                    dimsWhenPressed={false}
+                    isDraggable
                     {...tap}
                     {...access}
                 >

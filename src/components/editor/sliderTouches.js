@@ -6,6 +6,7 @@ import { Gesture, PointerType } from 'react-native-gesture-handler';
 
 import { TOUCH } from '../../styles/theme';
 import { useKeepInView } from '../common/FormScroll';
+import { placeOf } from '../common/Tappable';
 
 // A finger that goes this far sideways slides. One that first goes as far up or down scrolls.
 const DECIDING_DISTANCE = 10;
@@ -22,6 +23,7 @@ function createDrag(form, name, keepInView) {
 
     return (thumbX, valueAt) => ({
         touch({ x: touchedX, pointerType }) {
+            form.allowDrag(name);
             if (isOnThumb(touchedX, thumbX)) valueUnder = ({ x }) => valueAt(thumbX + x - touchedX);
             else valueUnder = pointerType === PointerType.MOUSE ? ({ x }) => valueAt(x) : null;
         },
@@ -33,7 +35,7 @@ function createDrag(form, name, keepInView) {
         },
         move,
         // The system may take a touch away for a gesture of its own, which is no choice of a value.
-        end: (_, wasLetGo) => valueUnder && (wasLetGo ? form.saveDragged(name) : form.dropDraft(name)),
+        end: (_, wasLetGo) => valueUnder && (wasLetGo ? form.saveDragged(name) : form.dropDragged(name)),
     });
 }
 
@@ -59,25 +61,27 @@ export function useDrag(form, name, thumbX, valueAt) {
 
 /** Props for a Tappable, which call `onTap` with the x of a still tap on it. A press alone allows twice the travel. */
 export function useStillTap(onTap) {
-    const touch = useRef({ travel: 0 });
+    const touch = useRef({ travel: Infinity });
 
-    function travelTo({ nativeEvent }) {
-        const { pageX, pageY } = nativeEvent.changedTouches[0];
+    function travelTo({ pageX, pageY }) {
         const { x, y, travel } = touch.current;
         touch.current.travel = Math.max(travel, Math.hypot(pageX - x, pageY - y));
     }
+    const follow = ({ nativeEvent }) => travelTo(nativeEvent.changedTouches[0]);
 
     return {
-        onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY } }) {
-            touch.current = { x: pageX, y: pageY, travel: 0 };
+        // A tap's place is where it began: Android measures its end within whichever view is under the finger then.
+        onStartShouldSetResponderCapture({ nativeEvent: { pageX, pageY, locationX } }) {
+            touch.current = { x: pageX, y: pageY, locationX, travel: 0 };
             return false;
         },
-        onTouchMove: travelTo,
-        onTouchEnd: travelTo,
-        onPress({ target, currentTarget, nativeEvent }) {
-            // A key or a screen reader presses at no place, and a press on a child is placed within that child.
-            const x = nativeEvent?.locationX ?? nativeEvent?.offsetX;
-            if (x !== undefined && target === currentTarget && touch.current.travel < STILL_DISTANCE) onTap(x);
+        onTouchMove: follow,
+        onTouchEnd: follow,
+        onPress(press) {
+            // A touch on a child is placed within that child.
+            if (!placeOf(press) || press.target !== press.currentTarget) return;
+            travelTo(press.nativeEvent);
+            if (touch.current.travel < STILL_DISTANCE) onTap(touch.current.locationX);
         },
     };
 }
