@@ -1,6 +1,6 @@
 // Drives the whole app under a phone preset, by the controls' accessible names.
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Dimensions } from 'react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { ActionSheetIOS, AppState, Dimensions, Platform } from 'react-native';
 
 import App from '../../App';
 import device from '../../src/device';
@@ -20,6 +20,19 @@ export async function tap(...names) {
         fireEvent.press(target);
         await finishWork();
     }
+}
+
+/** Long-presses a card and chooses an option, whose dialog has this `title`. */
+export async function chooseInMenu(name, option, title) {
+    jest.spyOn(ActionSheetIOS, 'showActionSheetWithOptions').mockImplementation(({ options }, choose) =>
+        choose(options.indexOf(option)),
+    );
+    fireEvent(await button(`Open ${name}`), 'longPress');
+    // Android's sheet takes no choice until it has slid in.
+    await waitFor(() => {
+        if (Platform.OS === 'android' && !screen.queryByText(title)) fireEvent.press(screen.getByText(option));
+        screen.getByText(title);
+    }, SLOW);
 }
 
 export const setAppState = (state) =>

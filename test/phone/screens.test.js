@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Asset } from 'expo-asset';
 import { selectionAsync } from 'expo-haptics';
 import { getPendingResultAsync, launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
-import { ActionSheetIOS, Linking, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { createSolidScene } from '../../src/components/model/solidScene';
@@ -12,7 +12,7 @@ import share from '../../src/device/share';
 import * as sizing from '../../src/engine/sizing';
 import { card, pngOf } from '../support/pictures';
 import { oneProject } from '../support/store';
-import { button, launchAt, layOut, openProject, finishWork, savedRecord, shown, SLOW, tap } from './app';
+import { button, chooseInMenu, launchAt, layOut, openProject, finishWork, savedRecord, shown, SLOW, tap } from './app';
 import { disk } from './mocks/fileSystem';
 import { losePick, offerPhoto, unregisterLauncher } from './mocks/system';
 
@@ -167,23 +167,13 @@ test('Project details saves notes, and About shows the guidance', async () => {
 });
 
 test('a long press opens the menu, and Delete asks first', async () => {
-    const sheet = jest
-        .spyOn(ActionSheetIOS, 'showActionSheetWithOptions')
-        .mockImplementation(({ options }, choose) => choose(options.indexOf('Delete')));
     await oneProject(device);
     await launchAt(390, 844);
-    fireEvent(await button('Open First'), 'longPress');
-    // Android's sheet takes no choice until it has slid in.
-    const choose = () => Platform.OS === 'android' && fireEvent.press(screen.getByText('Delete'));
-    await waitFor(
-        () => screen.queryByText('Delete project?') ?? Promise.reject(new Error(`Not asked yet ${choose()}`)),
-        SLOW,
-    );
+    await chooseInMenu('First', 'Delete', 'Delete project?');
     expect(disk.filesIn('documents')).not.toEqual([]);
     await tap('Delete');
     expect(await shown('No projects yet')).toBeOnTheScreen();
     expect(disk.filesIn('documents')).toEqual([]);
-    sheet.mockRestore();
 });
 
 test('a pick that Android parked goes to the project that it was for', async () => {

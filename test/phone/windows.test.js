@@ -2,9 +2,9 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { DeviceEventEmitter, Modal, Platform, StyleSheet } from 'react-native';
+import { DeviceEventEmitter, Modal, Platform, StyleSheet, TextInput } from 'react-native';
 
-import { button, finishWork, launchAt, openProject, tap } from './app';
+import { button, chooseInMenu, finishWork, launchAt, openProject, tap } from './app';
 import { offerPhoto } from './mocks/system';
 
 const PICKER_LEAVES_IN_MS = 500;
@@ -31,6 +31,27 @@ test('a dialog keeps clear of a keyboard that was up before it, until that goes'
     expect(lowestEdge()).toBe(500);
     keyboard('keyboardDidHide', 844);
     expect(lowestEdge()).toBe(844);
+});
+
+test.each([
+    ['Fit height', 'Height in mm', () => tap('Fit height')],
+    ['Rename', 'Name', () => tap('Back').then(() => chooseInMenu('First', 'Rename', 'Rename project'))],
+])('%s focuses its field once it is shown, and no sooner', async (title, label, open) => {
+    await openProject();
+    await open();
+    const { autoFocus, selectTextOnFocus = false } = (await screen.findByLabelText(label)).props;
+    const dialog = screen.UNSAFE_getByType(Modal);
+    const input = within(dialog).UNSAFE_getByType(TextInput).instance;
+    const wasFocused = () => input.focus.mock.contexts.includes(input);
+    expect([autoFocus, selectTextOnFocus, wasFocused()]).toEqual([undefined, title === 'Rename', false]);
+    fireEvent(dialog, 'show');
+    expect(wasFocused()).toBe(true);
+});
+
+test('number boxes align their text left, or Android would keep a swipe on one from the list', async () => {
+    await openProject();
+    const alignmentOf = ({ props }) => StyleSheet.flatten(props.style).textAlign ?? 'left';
+    expect(screen.UNSAFE_getAllByType(TextInput).map(alignmentOf)).toEqual(Array(6).fill('left'));
 });
 
 test('a preview that makes way for the keyboard keeps its native views, which iOS drops for display: none', async () => {

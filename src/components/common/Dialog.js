@@ -24,9 +24,10 @@ function useHandover() {
 
 /**
  * Shown for as long as it is mounted. `buttons` stay in view while the rest scrolls, unless the keyboard needs their
- * room. `onDismiss` is Android's back button, and Escape on the web.
+ * room. `onDismiss` is Android's back button, and Escape on the web. The input of `focusRef` gets the focus once the
+ * dialog is shown: `autoFocus` comes too soon for Android's keyboard, and selects no text on iOS.
  */
-export default function Dialog({ title, buttons, isTyping, onDismiss, children }) {
+export default function Dialog({ title, buttons, isTyping, focusRef, onDismiss, children }) {
     const { top, bottom } = useSafeAreaInsets();
     const { isSideways } = useLayout();
     const { isSqueezed, onLayout } = useKeyboardSqueeze(isTyping);
@@ -44,6 +45,7 @@ export default function Dialog({ title, buttons, isTyping, onDismiss, children }
             navigationBarTranslucent
             aria-label={title}
             supportedOrientations={['portrait', 'landscape']}
+            onShow={() => focusRef?.current?.focus()}
             onRequestClose={onDismiss}
         >
             <KeyboardAvoidingView behavior="padding" style={styles.dim}>

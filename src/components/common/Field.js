@@ -86,7 +86,8 @@ const styles = StyleSheet.create({
         minHeight: TOUCH,
         padding: 8,
     },
-    compact: { fontFamily: fonts.bold, textAlign: 'right', width: 96 },
+    // Aligned right, its text would count as scrollable on Android, and keep a swipe from the list.
+    compact: { fontFamily: fonts.bold, width: 96 },
     tall: { height: 140, textAlignVertical: 'top' },
     lessTall: { height: 70 },
     invalid: { borderColor: palette.deepRaspberry },

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 
 import { exactHeightLabel, heightAt, validHeights, widthForHeight } from '../../engine/sizing';
 import { heightParser } from '../../projects/fieldParsers';
@@ -11,6 +11,7 @@ import useEntryForm from '../common/useEntryForm';
 
 /** Finds the width for a height, such as a frame's opening. Height itself is never stored. */
 export default function FitHeightDialog({ photo, onWidth, onClose }) {
+    const input = useRef();
     const parsers = useMemo(() => ({ height: heightParser(photo) }), [photo]);
     const [asked, setAsked] = useState({ height: '' });
     const { form, values, inError, isTyping } = useEntryForm(asked, parsers, setAsked);
@@ -31,11 +32,13 @@ export default function FitHeightDialog({ photo, onWidth, onClose }) {
             title="Fit height"
             confirmLabel="Set width"
             isTyping={isTyping}
+            focusRef={input}
             onConfirm={submit}
             onCancel={onClose}
         >
             <Field
                 compact
+                ref={input}
                 form={form}
                 name="height"
                 value={values.height}
@@ -44,7 +47,6 @@ export default function FitHeightDialog({ photo, onWidth, onClose }) {
                 hint={`${mmRange(validHeights(photo))} for this photo`}
                 keyboardType="decimal-pad"
                 autoCorrect={false}
-                autoFocus
                 onSubmitEditing={submit}
             />
             <Fact label="Width" testID="fitted-width" value={widthMm ? mm(widthMm) : '–'} />

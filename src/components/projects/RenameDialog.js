@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { TEXT_PARSERS } from '../../projects/fieldParsers';
 import AppText from '../common/AppText';
@@ -9,6 +9,7 @@ import { useStore } from './ProjectsProvider';
 
 export default function RenameDialog({ project, onClose }) {
     const store = useStore();
+    const input = useRef();
     // The field saves into this state, and only the button into the project.
     const [renamed, setRenamed] = useState({ name: project.name });
     const { form, values, inError, isTyping } = useEntryForm(renamed, TEXT_PARSERS, setRenamed);
@@ -24,15 +25,16 @@ export default function RenameDialog({ project, onClose }) {
             title="Rename project"
             confirmLabel="Save"
             isTyping={isTyping}
+            focusRef={input}
             onConfirm={save}
             onCancel={onClose}
         >
             <Field
+                ref={input}
                 form={form}
                 name="name"
                 value={values.name}
                 label="Name"
-                autoFocus
                 selectTextOnFocus
                 onSubmitEditing={save}
             />
