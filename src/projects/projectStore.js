@@ -111,15 +111,18 @@ export function createProjectStore(device) {
             photo: await photos.save(folder, prepared),
         }));
 
-    const forgetDuplicateError = () => shown.setDuplicateError(undefined);
+    const forgetDuplicateFailure = () => shown.setDuplicateFailure(undefined);
 
-    /** A failure also stays in the snapshot, since the screen that asked may have gone by then. */
-    async function duplicate(sourceId) {
-        forgetDuplicateError();
+    /**
+     * Copies a project as it is shown now, whatever is done to it next. A failure also stays in the snapshot, since the
+     * screen that asked may have gone by then.
+     */
+    async function duplicate(id) {
+        const { name, notes, params } = shown.project(id) ?? {};
+        forgetDuplicateFailure();
         try {
-            await saveEdits(sourceId);
             return await add(async (folder, taken) => {
-                const { name, notes, params, isExample, photo } = await readOrThrow(sourceId);
+                const { isExample, photo } = await readOrThrow(id);
                 return {
                     name: copyName(name, taken),
                     notes,
@@ -129,7 +132,7 @@ export function createProjectStore(device) {
                 };
             });
         } catch (error) {
-            shown.setDuplicateError(error);
+            shown.setDuplicateFailure({ name, error });
             throw error;
         }
     }
@@ -146,7 +149,7 @@ export function createProjectStore(device) {
 
     async function remove(id) {
         builds.cancel(id);
-        forgetDuplicateError();
+        forgetDuplicateFailure();
         await change(id, async () => {
             await stored.erase(id);
             shown.show(id, null);
@@ -177,7 +180,7 @@ export function createProjectStore(device) {
         refresh,
         create,
         duplicate,
-        forgetDuplicateError,
+        forgetDuplicateFailure,
         replacePhoto,
         remove,
         edit,

@@ -31,8 +31,8 @@ export function createShownProjects() {
         subscribe,
         project: shown,
         setUnreadable: (unreadableIds) => publish({ unreadableIds }),
-        setDuplicateError: (duplicateError) =>
-            duplicateError !== snapshot().duplicateError && publish({ duplicateError }),
+        setDuplicateFailure: (duplicateFailure) =>
+            duplicateFailure !== snapshot().duplicateFailure && publish({ duplicateFailure }),
 
         show(id, record) {
             if (record) {

@@ -42,11 +42,14 @@ export default function Details({ project, navigation }) {
         askFirst('Leave', () => navigation.dispatch(data.action)),
     );
 
-    const duplicate = () =>
-        duplicating.run(async () => {
-            await store.duplicate(id);
-            if (navigation.isFocused()) navigation.popToTop();
-        });
+    // Slow work may end after the user has gone elsewhere.
+    const showList = () => navigation.isFocused() && navigation.popToTop();
+    function showEditor() {
+        close();
+        if (navigation.isFocused()) navigation.goBack();
+    }
+
+    const duplicate = () => duplicating.run(() => store.duplicate(id).then(showList));
     const replace = () => setDialog({ replacing: true });
 
     return (
@@ -77,20 +80,11 @@ export default function Details({ project, navigation }) {
                     disabled={atLimit || duplicating.busy}
                     onPress={() => askFirst('Continue', duplicate)}
                 />
-                {atLimit && <Notice {...LIMIT_NOTICE} />}
+                {atLimit && !duplicating.error && <Notice {...LIMIT_NOTICE} />}
                 <Button label="Delete" onPress={() => setDialog({ deleting: true })} />
             </FormScroll>
-            {replacing && (
-                <ImportSheet
-                    replaceId={id}
-                    onDone={() => {
-                        close();
-                        navigation.goBack();
-                    }}
-                    onCancel={close}
-                />
-            )}
-            {deleting && <DeleteDialog project={project} onDeleted={() => navigation.popToTop()} onCancel={close} />}
+            {replacing && <ImportSheet replaceId={id} onDone={showEditor} onCancel={close} />}
+            {deleting && <DeleteDialog project={project} onDeleted={showList} onCancel={close} />}
             {asking && (
                 <ConfirmDialog
                     title={`${asking.verb} without saving?`}

@@ -26,7 +26,7 @@ import { explain, logCause } from '../utilities/errors';
 export default function Projects({ navigation }) {
     const store = useStore();
     const snapshot = useProjects((whole) => whole);
-    const { projects, unreadableIds, saveErrors, duplicateError } = snapshot;
+    const { projects, unreadableIds, saveErrors, duplicateFailure } = snapshot;
     const [{ importing, renaming, deleting }, setDialog] = useState({});
     const launch = useLaunch((parked) => setDialog({ importing: parked }));
     const taken = projectCount(snapshot);
@@ -35,17 +35,17 @@ export default function Projects({ navigation }) {
     // Whatever is new arrives at the top: a notice, a copy, or the project that was changed last.
     const list = useRef();
     const newestId = projects[0]?.id;
-    const error = duplicateError ?? Object.values(saveErrors).find(Boolean);
+    const failure = duplicateFailure ?? Object.values(saveErrors).find(Boolean);
     useEffect(() => {
         list.current?.scrollTo({ y: 0 });
-    }, [newestId, error]);
+    }, [newestId, failure]);
 
     const close = () => setDialog({});
     const addProject = () => setDialog({ importing: {} });
     const addExample = () => setDialog({ importing: { isExample: true, pick: pickers.example } });
     function open(id) {
         close();
-        store.forgetDuplicateError();
+        store.forgetDuplicateFailure();
         navigation.navigate('Editor', { id });
     }
     const showMenu = useProjectMenu(atLimit, {
@@ -63,7 +63,7 @@ export default function Projects({ navigation }) {
                 {launch.loaded && (
                     <>
                         <AppText kind="strong" style={styles.tally}>{`${taken}/${PROJECT_LIMIT}`}</AppText>
-                        {atLimit && <Notice {...LIMIT_NOTICE} />}
+                        {atLimit && !duplicateFailure && <Notice {...LIMIT_NOTICE} />}
                         {unreadableIds.map((id) => (
                             <Notice
                                 key={id}

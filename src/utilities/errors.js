@@ -46,3 +46,9 @@ export const explain = (error, title) =>
     error instanceof UserError
         ? { title: error.message, detail: error.detail }
         : { title, detail: 'Try again. If it keeps happening, close the app and reopen it.' };
+
+/** The same as one text, for a notice whose own title names what could not be stored. */
+export function whyNotStored(error) {
+    const { title, detail = '' } = explain(error, 'The device could not save');
+    return `${title}. ${detail}`.trim();
+}

@@ -1,5 +1,5 @@
 // The user can see what happened.
-import { expect } from './app';
+import { cardFile, expect } from './app';
 import { centreOf, test } from './thumb';
 
 const failSaves = (page) =>
@@ -21,7 +21,7 @@ test('on a scrolled list, a failed Duplicate, a new copy and the limit each come
     await failSaves(page);
     await app.tap('Menu for A');
     await app.chooseInMenu('Duplicate');
-    const failure = app.text('The project could not be duplicated');
+    const failure = app.text('“A” could not be duplicated');
     await expect(failure).toBeInViewport({ ratio: 1 });
     await expect(app.text('blobs')).toHaveCount(0);
     await page.evaluate(() => window.mendSaves());
@@ -37,6 +37,25 @@ test('on a scrolled list, a failed Duplicate, a new copy and the limit each come
     const { x, y } = await app.button('New project').boundingBox();
     await thumb.tapAt({ x: x + 35, y: y + 35 });
     await expect(page.getByRole('dialog').getByText('Delete a project to add another.')).toBeVisible();
+});
+
+test('Duplicate on a full disk names the action, the project and the cause', async ({ app, page, baseURL }) => {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 3_000_000 });
+    await app.create(cardFile(1000, 1000));
+    await app.tap('Notes', 'Duplicate');
+    await expect(page.getByRole('alert')).toHaveText([/^“Photo” could not be duplicatedNot enough space\. This needs/]);
+});
+
+test('a second Duplicate at 11 projects gets one notice', async ({ app, page }) => {
+    await app.createMany(11);
+    const release = await app.holdStorage();
+    for (let times = 0; times < 2; times++) {
+        await app.tap('Menu for A');
+        await app.chooseInMenu('Duplicate');
+    }
+    await release();
+    await expect(page.getByRole('alert')).toHaveText([/^“A” could not be duplicatedLimit of 12 projects reached/]);
 });
 
 test('the field that blocks Build is named beside it', async ({ app, thumb }) => {

@@ -2,6 +2,7 @@ import { createLocks } from '../../src/device/locks';
 import { whyNoFiles } from '../../src/projects/builds';
 import { Cancelled, NoSpaceError } from '../../src/utilities/errors';
 import { card } from '../support/pictures';
+import { readStl } from '../support/stl';
 import { launch, newDevice, oneProject, pathsIn, pathsOf, prepared } from '../support/store';
 
 const MISSING = 'The built files have gone missing';
@@ -217,6 +218,28 @@ describe('a full disk', () => {
     });
 });
 
+test('Build first saves an edit whose write had failed', async () => {
+    const { app, device, id, fileOf } = await oneProject();
+    jest.spyOn(device.storage, 'set').mockRejectedValueOnce(new Error('busy'));
+    await app.edit(id, { params: { widthMm: 120 } });
+    await app.build(id);
+    expect([app.project(id).output.state, app.snapshot().saveErrors[id]]).toEqual(['ready', undefined]);
+    expect(readStl(await fileOf('stl')).size[0]).toBe(120);
+});
+
+test('an edit that is made during the write of another is saved too', async () => {
+    const { app, device, id } = await oneProject();
+    const { set } = device.storage;
+    let second;
+    jest.spyOn(device.storage, 'set').mockImplementationOnce((key, text) => {
+        second = app.edit(id, { notes: 'For the hall' });
+        return set(key, text);
+    });
+    await app.edit(id, { notes: 'For' });
+    await second;
+    for (const each of [app, await launch(device)]) expect(each.project(id).notes).toBe('For the hall');
+});
+
 test('an edit is announced once, not again when it is saved', async () => {
     const { app, id } = await oneProject();
     await app.duplicate(id);
@@ -233,6 +256,16 @@ test('a duplicate has its own photo and no output, and outlives its original', a
     expect(app.projects()).toMatchObject([{ id: copyId, name: 'First copy', params: { samples: 128 } }]);
     expect(await app.picture(app.project(copyId).photo)).toEqual(card(16, 12));
     expectNoOutput({ app, device, id: copyId });
+});
+
+test.each([
+    ['deleted', (app, id) => app.remove(id)],
+    ['edited', (app, id) => app.edit(id, { name: 'Other', params: { widthMm: 120 } })],
+])('a duplicate is of its original as it was, though that is %s before the copy is written', async (_, next) => {
+    const { app, id } = await oneProject();
+    const [, copyId] = await Promise.all([app.edit(id, { notes: 'Hall' }), app.duplicate(id), next(app, id)]);
+    expect(app.project(copyId)).toMatchObject({ name: 'First copy', notes: 'Hall', params: { widthMm: 100 } });
+    expect(await app.picture(app.project(copyId).photo)).toEqual(card(16, 12));
 });
 
 test('a duplicate carries the notes and every setting, also those that had failed to save', async () => {

@@ -11,7 +11,7 @@ import device from '../../src/device';
 import share from '../../src/device/share';
 import * as sizing from '../../src/engine/sizing';
 import { card, pngOf } from '../support/pictures';
-import { oneProject } from '../support/store';
+import { oneProject, prepared } from '../support/store';
 import { button, chooseInMenu, launchAt, layOut, openProject, finishWork, savedRecord, shown, SLOW, tap } from './app';
 import { disk } from './mocks/fileSystem';
 import { losePick, offerPhoto, unregisterLauncher } from './mocks/system';
@@ -117,7 +117,23 @@ test('a copy that fails after its screen was left is reported on the list', asyn
     jest.spyOn(device.files, 'write').mockImplementationOnce(() => new Promise((_, reject) => (fail = reject)));
     await tap('Duplicate', 'Back', 'Back');
     await act(async () => fail(new Error('I/O')));
-    expect(await shown('The project could not be duplicated')).toBeOnTheScreen();
+    expect(await shown('“First” could not be duplicated')).toBeOnTheScreen();
+});
+
+test('a slow Delete from Project details leaves the user in the project that they opened next', async () => {
+    const { app } = await oneProject(device);
+    await app.create(prepared(), { name: 'Second' });
+    await launchAt(390, 844);
+    await tap('Open First', 'Notes', 'Delete');
+    await shown('Delete project?');
+    let finish;
+    const { keys } = device.storage;
+    jest.spyOn(device.storage, 'keys').mockImplementationOnce(() => new Promise((go) => (finish = go)).then(keys));
+    fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1));
+    await tap('Show projects', 'Open Second');
+    finish();
+    await finishWork();
+    expect(screen.getByRole('button', { name: 'Build' })).toBeOnTheScreen();
 });
 
 test('the Inspector draws in each new GL context, and frees it on leaving', async () => {

@@ -1,9 +1,11 @@
-import { explain } from '../../utilities/errors';
+import { whyNotStored } from '../../utilities/errors';
 import Notice from '../common/Notice';
 import { useProjects } from './ProjectsProvider';
 
 /** Shown after a copy has failed, also if the user has left the screen that asked for it. */
 export default function DuplicateNotice() {
-    const error = useProjects(({ duplicateError }) => duplicateError);
-    return error ? <Notice {...explain(error, 'The project could not be duplicated')} /> : null;
+    const failure = useProjects(({ duplicateFailure }) => duplicateFailure);
+    if (!failure) return null;
+    const project = failure.name ? `“${failure.name}”` : 'The project';
+    return <Notice title={`${project} could not be duplicated`} detail={whyNotStored(failure.error)} />;
 }

@@ -1,4 +1,4 @@
-import { explain } from '../../utilities/errors';
+import { whyNotStored } from '../../utilities/errors';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 import { useProjects, useStore } from './ProjectsProvider';
@@ -8,9 +8,8 @@ export default function SaveNotice({ project: { id, name } }) {
     const store = useStore();
     const error = useProjects(({ saveErrors }) => saveErrors[id]);
     if (!error) return null;
-    const { title: cause, detail } = explain(error, 'The device did not store them');
     return (
-        <Notice title={`Changes are not saved in “${name}”`} detail={`${cause}. ${detail}`}>
+        <Notice title={`Changes are not saved in “${name}”`} detail={whyNotStored(error)}>
             <Button label="Save again" onPress={() => store.edit(id, {})} />
         </Notice>
     );
