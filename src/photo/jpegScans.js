@@ -7,6 +7,8 @@ const MOST_TABLE_BYTES = 8 * (17 + 256);
 const MOST_BLOCKS_PER_UNIT = 10;
 // A restart marker follows its blocks at once, or after a little padding.
 const MOST_RESTART_PADDING = 1024;
+// Some phones stop a few bytes early. This many last blocks may be short, if they are no more than this share of all.
+const FORGIVEN = { blocks: 16, share: 0.01 };
 
 /** The tables of a segment, by their class and number, each as its code `counts` by length and its `symbols`. */
 export function huffmanTables(body) {
@@ -59,17 +61,14 @@ function createBitReader(bytes, start, end) {
             count -= entry >> 8;
             return entry & 255;
         },
-        /** Where the data read so far ends, give or take two bytes. Throws if more was read than there is. */
-        position() {
-            if (invented > count) throw cutShort();
-            return at;
-        },
+        /** Where the data read so far ends, give or take two bytes. */
+        position: () => at,
+        hasRunOut: () => invented > count,
+        /** Goes on after the next restart marker. Without one, there is no more data. */
         restart() {
             const latest = Math.min(end, at + MOST_RESTART_PADDING);
-            while (!(bytes[at] === 0xff && bytes[at + 1] >= 0xd0 && bytes[at + 1] < 0xd8)) {
-                if (++at >= latest) throw cutShort();
-            }
-            [at, count, invented] = [at + 2, 0, 0];
+            while (at < latest && !(bytes[at] === 0xff && bytes[at + 1] >= 0xd0 && bytes[at + 1] < 0xd8)) at++;
+            [at, count, invented] = [at < latest ? at + 2 : end, 0, 0];
         },
     };
 }
@@ -127,26 +126,25 @@ function* skipScan(bytes, frame, { parts, first, last, refines, restartInterval,
     );
     const nonzero = frame.isProgressive && last > 0 && (parts[0].component.nonzero ??= new Uint8Array(64 * units));
     const skipAc = refines ? skipRefining : skipFirst;
+    const forgiven = Math.min(FORGIVEN.blocks, FORGIVEN.share * units * blockCount);
     let emptyBlocks = 0;
     for (let unit = 0, sliceEnd = 0; unit < units; unit++) {
-        if (restartInterval && unit > 0 && unit % restartInterval === 0) {
-            reader.position();
-            reader.restart();
-        }
+        if (restartInterval && unit > 0 && unit % restartInterval === 0) reader.restart();
         for (let i = 0; i < blocks.length; i++) {
             if (first === 0) reader.take(refines ? 1 : reader.symbol(blocks[i][0]) & 15);
             if (last > 0) emptyBlocks = skipAc(reader, blocks[i][1], first || 1, last, emptyBlocks, nonzero, 64 * unit);
+            if (reader.hasRunOut() && (units - unit) * blockCount - i > forgiven) throw cutShort();
         }
         // A few bits can declare thousands of blocks empty. Those with nothing to refine have no bits of their own.
         for (; nonzero && emptyBlocks > 0 && !(refines && nonzero[64 * (unit + 1)]); emptyBlocks--) unit++;
         if (unit < sliceEnd) continue;
         sliceEnd = unit + UNITS_PER_SLICE;
-        yield reader.position();
+        yield;
     }
     return reader.position();
 }
 
-/** Slices of work that give the offset at which the last scan's blocks end. Throws if the file ends first. */
+/** Slices of work that give the offset at which the last scan's blocks end. Throws if too many are missing. */
 export function* skipScans(bytes, frame, scans) {
     const { component } = scans[scans.length - 1].parts[0] ?? {};
     let end;

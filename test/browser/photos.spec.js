@@ -68,6 +68,13 @@ test('a WebP of one frame, and a JPEG with no end marker, come in whole', async 
     }
 });
 
+test('a JPEG that also lacks its last 9 bytes comes in, whole but for its last blocks', async ({ app }) => {
+    const whole = jpegOf(draw(800, 600, (_, y) => (y < 560 ? 255 : 0)));
+    const { front } = await frontFrom(app, fileOf(whole.subarray(0, -11)));
+    const thicknesses = [front.at(0.5, 0.5), front.at(0.9, 1), front.at(1, 0.97)];
+    expect(thicknesses.map((each) => each.toFixed(1))).toEqual(['0.8', '3.0', '3.0']);
+});
+
 test('a large photo shrinks with no seam or shift from top to bottom', async ({ app }) => {
     const wave = (share) => 127.5 + 120 * Math.sin(300 * share);
     const { kit } = await frontFrom(app, fileOf(pngOf(draw(5000, 2100, (_, y) => Math.round(wave(y / 2100))))));

@@ -7,6 +7,7 @@ import { UserError } from '../../src/utilities/errors';
 import { runNow } from '../../src/utilities/pacing';
 import { ENDLESS_FILES } from '../support/endlessFiles';
 import { bmp, box, gif, heif, webp } from '../support/headers';
+import { bytePerBlockJpeg } from '../support/jpegParts';
 import { bytesOf, card, draw, exifOf, jpegOf, pngOf, u32, withExif, withSegment } from '../support/pictures';
 import { withChunk } from '../support/pngChunk.mjs';
 import { randomFrom } from '../support/random.mjs';
@@ -144,6 +145,32 @@ describe.each([
             }
         }
     });
+});
+
+test.each([
+    ['noise', noisy],
+    ['noise at 4:2:0', subsampled],
+    ['plain white', jpegOf(card(400, 300))],
+])('a JPEG that ends in %s may lack its end marker and the 9 bytes before it', (_, whole) => {
+    const cut = whole.subarray(0, -11);
+    expect(Buffer.from(checkHeader(cut).bytesToDecode)).toEqual(bytesOf(cut, [0xff, 0xd9]));
+});
+
+test.each([
+    [50, 0, 16],
+    [50, 300, 16],
+    [20, 0, 4],
+    [5, 0, 0],
+])('a JPEG %i blocks wide, with a restart interval of %i, may lack %i blocks and no more', (across, interval, most) => {
+    const whole = bytePerBlockJpeg(across, interval);
+    const lacking = (blocks) => () => checkHeader(whole.subarray(0, whole.length - blocks));
+    expect(lacking(most)).not.toThrow();
+    expect(lacking(most + 1)).toThrow(refusal('Unsupported image', 'cut short'));
+});
+
+test('a JPEG may stop anywhere around its last restart markers', () => {
+    const whole = bytePerBlockJpeg(50, 2);
+    for (let lost = 1; lost <= 9; lost++) expect(checkHeader(whole.subarray(0, -lost))).toMatchObject({ width: 400 });
 });
 
 test.each([

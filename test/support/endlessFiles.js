@@ -1,9 +1,6 @@
 // Files of about `size` bytes that would keep an unbounded header check busy, each with the verdict that it should get.
 // The benchmark times them on Hermes, so they are made with typed arrays alone.
-const codes = (part) => (typeof part === 'string' ? Array.from(part, (letter) => letter.charCodeAt(0)) : part);
-const u32 = (value) => [24, 16, 8, 0].map((shift) => (value >>> shift) & 255);
-const u16 = (value) => u32(value).slice(2);
-const flat = (parts) => parts.flatMap(codes);
+import { flat, frame, scan, segment, SOI, table, u16, u32 } from './jpegParts';
 
 /** `head`, then `unit` as often as fits, then `tail`. */
 function filled(size, head, unit, tail = []) {
@@ -30,12 +27,6 @@ const webpHead = (size) => [
 const GIF_HEAD = ['GIF89a', [1, 0, 1, 0, 0, 0, 0], [0x2c, 0, 0, 0, 0, 1, 0, 1, 0, 0, 2]];
 const HEIF_HEAD = [u32(16), 'ftypheic', u32(0)];
 
-const SOI = [0xff, 0xd8];
-const segment = (marker, ...body) => flat([[0xff, marker], u16(flat(body).length + 2), ...body]);
-const frame = (marker) => segment(marker, [8], u16(5000), u16(8000), [1, 1, 0x11, 0]);
-/** A table whose one code is a single zero bit. */
-const table = (id, symbol) => segment(0xc4, [id, 1], Array(15).fill(0), [symbol]);
-const scan = (first, last, bits) => segment(0xda, [1, 1, 0, first, last, bits]);
 const BASELINE_HEAD = [SOI, frame(0xc0), table(0, 0), table(0x10, 0x01), scan(0, 63, 0)];
 
 /** 40 megapixels in `count` scans, the last cut short. Nearly all are empty: 15 zero bits pass over 16,384 blocks. */
