@@ -3,15 +3,20 @@
 import { COUPON } from '../engine/coupon';
 import { RANGES } from '../engine/params';
 import { mm } from '../utilities/format';
+import { KIT_FILES } from './fileNames';
 
 const { minThkMm, maxThkMm } = RANGES;
 
 const numbered = (steps) => steps.map((step, i) => `${i + 1}. ${step}`);
 
+export const COUPON_PURPOSE =
+    'The coupon is a test strip for choosing thicknesses. Print one for your filament and lamp, and reuse its result in later projects.';
+
 const COUPON_FIRST = {
     heading: 'Print the coupon first',
     paragraphs: [
-        'A panel takes hours to print, and the coupon about half an hour. Slice and print the coupon, read it, and only then do the panel.',
+        COUPON_PURPOSE,
+        `Build makes it, as the file that ends in ${KIT_FILES.coupon.suffix}. It prints in about half an hour. Read it before you print the panel, which takes hours.`,
     ],
 };
 
@@ -26,33 +31,58 @@ const RECIPE = {
             'Make it solid with walls, not infill: 10 walls of variable width.',
             'Add a 5 mm brim. Makers suggest white PLA, 0.12 to 0.2 mm layers and 25 to 45 mm/s.',
         ]),
-        'PrusaSlicer: Seam position Rear; Perimeters 10; Perimeter generator Arachne; Brim width 5.',
-        'OrcaSlicer and Bambu Studio: Seam position Back (not Aligned back); Wall loops 10; Wall generator Arachne (an advanced setting); Brim type Outer brim only; Brim width 5.',
-        'Cura: Z Seam Alignment User Specified, then Z Seam Position Back; Wall Line Count 10; Build Plate Adhesion Type Brim; Brim Width 5.',
-        'Only PrusaSlicer was tried, in its toolpaths for a 0.4 mm nozzle. Nothing made with this app has been printed.',
+        'The settings for steps 4 to 6 follow. Only PrusaSlicer was tried, in its toolpaths for a 0.4 mm nozzle. Nothing made with this app has been printed.',
     ],
 };
+
+const SLICERS = [
+    {
+        heading: 'PrusaSlicer',
+        paragraphs: ['Seam position: Rear', 'Perimeters: 10', 'Perimeter generator: Arachne', 'Brim width: 5'],
+    },
+    {
+        heading: 'OrcaSlicer and Bambu Studio',
+        paragraphs: [
+            'Seam position: Back (not Aligned back)',
+            'Wall loops: 10',
+            'Wall generator: Arachne (advanced)',
+            'Brim type: Outer brim only',
+            'Brim width: 5',
+        ],
+    },
+    {
+        heading: 'Cura',
+        paragraphs: [
+            'Z Seam Alignment: User Specified',
+            'Z Seam Position: Back',
+            'Wall Line Count: 10',
+            'Build Plate Adhesion Type: Brim',
+            'Brim Width: 5',
+        ],
+    },
+];
 
 export const READING_THE_COUPON = {
     heading: 'Reading the coupon',
     paragraphs: [
         ...numbered([
-            "Read both values from this coupon's own report before you change anything: a change deletes it, and the next has other steps.",
-            `Hold the coupon in front of the light that you will use. Step 0 is the thin end: count ${mm(COUPON.stepMm)} a step from there.`,
-            `Minimum is the thinnest step that glows evenly, with no glare or pinholes. If step 0 already does, keep that. Use at most ${mm(minThkMm.max)}.`,
-            `Maximum is the first step as dark as you want black to be. If that is under ${mm(maxThkMm.min)}, use ${maxThkMm.min}. If none is dark enough, use more, up to ${maxThkMm.max}, and print the new coupon.`,
-            'Only now type both thicknesses, to two decimals, and Build.',
+            `Hold the printed coupon in front of your lamp. Step 0 is the thin end: count ${mm(COUPON.stepMm)} a step from there.`,
+            'For Minimum thickness, pick the thinnest step that glows evenly, with no glare or pinholes.',
+            'For Maximum thickness, pick the first step as dark as you want black. If none is, raise that setting, Build, and print the new coupon.',
+            'Look up both steps in the Z column on page 2 of the PDF report. Each Build gives the same table until you change a thickness.',
+            `Only then type both thicknesses, to two decimals. Use a Minimum of at most ${mm(minThkMm.max)} and a Maximum of at least ${mm(maxThkMm.min)}.`,
+            'For a pale or tall flat panel, turn on Border to steady its thin wall. The top band then overhangs the picture, and may droop.',
+            'Turn on Flip if you will look at the smooth side. Then Build.',
         ]),
-        'These values describe geometry only, not measured light transmission.',
+        "The coupon's values describe geometry, not measured light transmission.",
     ],
 };
 
 const THE_PANEL = {
     heading: 'The panel',
     paragraphs: [
-        'A pale or tall flat panel stands on a thin wall, so turn on Border and use a wider brim.',
-        "The border's top band overhangs the picture by up to the difference between the two thicknesses, and its underside may droop.",
-        'Put the relief toward you and the light behind. If you will look at the smooth side, turn on Flip before you build.',
+        'Slice and print it like the coupon, but give a pale or tall flat panel a wider brim.',
+        'Put the light behind it. It matches the photo from the relief side, or with Flip on, from the smooth side.',
         'Light it with an LED, since PLA softens near a hot bulb.',
     ],
 };
@@ -69,4 +99,4 @@ const SIZES = {
     ],
 };
 
-export const GUIDANCE = [COUPON_FIRST, RECIPE, READING_THE_COUPON, THE_PANEL, SIZES];
+export const GUIDANCE = [COUPON_FIRST, RECIPE, ...SLICERS, READING_THE_COUPON, THE_PANEL, SIZES];

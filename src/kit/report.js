@@ -1,7 +1,7 @@
 import { COUPON, couponSteps } from '../engine/coupon';
-import { boxSize, decimal, mm } from '../utilities/format';
+import { boxSize, decimal } from '../utilities/format';
 import { modelFacts } from './facts';
-import { READING_THE_COUPON, UNITS_AND_AXES } from './guidance';
+import { COUPON_PURPOSE, READING_THE_COUPON, UNITS_AND_AXES } from './guidance';
 import { sectionPlot } from './sectionPlot';
 import { COLUMN_WIDTH, heading, paragraph, table, title, TYPE } from './typesetting';
 
@@ -29,9 +29,9 @@ export function reportPages({ name, params }, stats, section) {
         ],
         [
             title('Thickness coupon'),
-            paragraph(`One solid of ${COUPON.steps} steps, each ${mm(COUPON.stepMm)} wide: ${boxSize(couponBox)}.`),
+            paragraph(COUPON_PURPOSE),
             paragraph(
-                'No print was performed. Print the coupon first, standing up like the model. The print notes in the kit give the slicer settings.',
+                `No print was performed. Print the coupon (${boxSize(couponBox)}) first, standing up, with the slicer settings in the kit's notes.`,
             ),
             heading("Each step's place (X) and thickness (Z)"),
             table(steps, COUPON_OFFSETS, { head: ['Step', 'X (mm)', 'Z (mm)'], groups: 3 }),

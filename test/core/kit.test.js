@@ -167,10 +167,48 @@ test("each cell of the coupon's table has a place of its own, clear of the one b
     expect([gaps.length, Math.min(...gaps) > 10]).toEqual([8, true]);
 });
 
-test('the notes can be followed in order: the coupon first, and both values read before either is typed', async () => {
-    const notes = String(await (await built({})).fileOf('notes'));
-    expect(notes).toMatch(/coupon first[^]*Import the STL[^]*own report[^]*Minimum is[^]*Maximum is[^]*now type both/);
-    expect(notes.match(/\btype\b(?! Outer)/g)).toHaveLength(1);
+test.each([
+    ['notes', String],
+    ['pdf', (report) => textsIn(report).join(' ')],
+])('the %s can be followed in order, with nothing to set after the last Build', async (kind, textOf) => {
+    const text = textOf(await (await built({})).fileOf(kind));
+    const order = [
+        'The coupon is a test strip',
+        'later projects',
+        'For Minimum thickness',
+        'For Maximum thickness',
+        'Z column on page 2',
+        'until you change a thickness',
+        'Only then type both',
+        'turn on Border',
+        'Turn on Flip',
+        'Then Build',
+    ];
+    expect(text).toMatch(new RegExp(order.join('[^]*')));
+    expect(text.split('Then Build')[1]).not.toMatch(/turn on|\btype\b|build/i);
+});
+
+test('as the guidance says, the coupon and its table change only with a thickness', async () => {
+    async function couponWith(params) {
+        const { fileOf } = await built({ params });
+        return [await fileOf('coupon'), String(await fileOf('pdf')).split('<section>')[2]];
+    }
+    const first = await couponWith({});
+    expect(await couponWith({ gamma: 2, widthMm: 80, shape: 'arc30', border: true, invert: true })).toEqual(first);
+    expect(await couponWith({ minThkMm: 1 })).not.toEqual(first);
+});
+
+test("each slicer's settings have a line each, under its name", async () => {
+    const blocks = String(await (await built({})).fileOf('notes')).split('\n\n');
+    for (const [slicer, walls] of [
+        ['PrusaSlicer', 'Perimeters: 10'],
+        ['OrcaSlicer and Bambu Studio', 'Wall loops: 10'],
+        ['Cura', 'Wall Line Count: 10'],
+    ]) {
+        const [, , ...lines] = blocks.find((block) => block.startsWith(`${slicer}\n`)).split('\n');
+        expect(lines).toContain(walls);
+        for (const line of lines) expect(line).toMatch(/^[^:;]+: [^:;]+$/);
+    }
 });
 
 test.each([
