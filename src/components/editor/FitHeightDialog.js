@@ -57,7 +57,7 @@ export default function FitHeightDialog({ photo, onWidth, onClose }) {
             />
             <AppText kind="small">
                 The widest panel that is no taller than you ask. To fill a frame, crop the photo to its shape in a photo
-                app, then Replace photo, under Notes.
+                app, use Replace photo under Notes, then Fit height again.
             </AppText>
         </ConfirmDialog>
     );
