@@ -12,6 +12,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import TapShield from './src/components/common/TapShield';
 import ProjectsProvider from './src/components/projects/ProjectsProvider';
 import withProject from './src/components/projects/withProject';
+import linking from './src/device/linking';
 import About from './src/screens/About';
 import Crashed from './src/screens/Crashed';
 import Details from './src/screens/Details';
@@ -43,7 +44,7 @@ export default function App() {
                 <ProjectsProvider>
                     <ErrorBoundary FallbackComponent={Crashed}>
                         <ActionSheetProvider>
-                            <NavigationContainer documentTitle={{ enabled: false }}>
+                            <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
                                 <StatusBar style="light" />
                                 <Stack.Navigator
                                     screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
