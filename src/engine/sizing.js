@@ -4,7 +4,7 @@ import { decimal, roundedUp } from '../utilities/format';
 import { RANGES, SHAPES } from './params';
 
 export const HEIGHT_MM = { min: 20, max: 240 };
-const PREVIEW_SAMPLES = 192;
+export const PREVIEW_SAMPLES = 192;
 const FEWEST_SAMPLES = 16;
 const NOZZLE_MM = 0.4;
 

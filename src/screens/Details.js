@@ -81,7 +81,7 @@ export default function Details({ project, navigation }) {
                     onPress={() => askFirst('Continue', duplicate)}
                 />
                 {atLimit && !duplicating.error && <Notice {...LIMIT_NOTICE} />}
-                <Button label="Delete" onPress={() => setDialog({ deleting: true })} />
+                <Button quiet label="Delete" onPress={() => setDialog({ deleting: true })} />
             </FormScroll>
             {replacing && <ImportSheet replaceId={id} onDone={showEditor} onCancel={close} />}
             {deleting && <DeleteDialog project={project} onDeleted={showList} onCancel={close} />}

@@ -1,15 +1,15 @@
 // The user can see what happened.
-import { cardFile, expect } from './app';
+import { expect } from './app';
 import { centreOf, test } from './thumb';
 
-const failSaves = (page) =>
-    page.evaluate(() => {
+const failSaves = (page, kind = 'UnknownError') =>
+    page.evaluate((name) => {
         const { setItem } = Storage.prototype;
         window.mendSaves = () => (Storage.prototype.setItem = setItem);
         Storage.prototype.setItem = () => {
-            throw new Error('Failed to write blobs to /data/user/0');
+            throw new DOMException('Failed to write blobs to /data/user/0', name);
         };
-    });
+    }, kind);
 
 test('on a scrolled list, a failed Duplicate, a new copy and the limit each come into view', async ({
     app,
@@ -39,10 +39,9 @@ test('on a scrolled list, a failed Duplicate, a new copy and the limit each come
     await expect(page.getByRole('dialog').getByText('Delete a project to add another.')).toBeVisible();
 });
 
-test('Duplicate on a full disk names the action, the project and the cause', async ({ app, page, baseURL }) => {
-    const session = await page.context().newCDPSession(page);
-    await session.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 3_000_000 });
-    await app.create(cardFile(1000, 1000));
+test('Duplicate on a full disk names the action, the project and the cause', async ({ app, page }) => {
+    await app.create();
+    await failSaves(page, 'QuotaExceededError');
     await app.tap('Notes', 'Duplicate');
     await expect(page.getByRole('alert')).toHaveText([/^“Photo” could not be duplicatedNot enough space\. This needs/]);
 });

@@ -8,11 +8,11 @@ import useSamples from './useSamples';
 // than the drawing. It does not find what is not enumerable.
 const withReliefHidden = ({ relief, ...preview }) => Object.defineProperty(preview, 'relief', { value: relief });
 
-/** { params, size, relief } at the preview's samples, { error }, or {} while the photo loads. Pass it on whole. */
+/** The `params`, and once the photo has loaded, their `size` and `relief` or an `error`. Pass it on whole. */
 export default function usePreview({ photo, params }) {
     const { value: grays, error } = useSamples(photo, previewSize(photo, params));
     return useMemo(
-        () => (grays ? withReliefHidden(makePreview(grays, photo, params)) : { error }),
+        () => (grays ? withReliefHidden(makePreview(grays, photo, params)) : { params, error }),
         [grays, error, photo, params],
     );
 }

@@ -6,6 +6,7 @@ import { palette } from '../../styles/theme';
 import { explain, PhotoAccessDenied } from '../../utilities/errors';
 import Button from '../common/Button';
 import AppText from '../common/AppText';
+import ButtonRow from '../common/ButtonRow';
 import Dialog from '../common/Dialog';
 import Notice from '../common/Notice';
 import useImport from './useImport';
@@ -21,24 +22,33 @@ export default function ImportSheet({ replaceId, isExample, pick, onDone, onCanc
         startGiven();
     }, [pick]);
 
+    const buttons = (
+        <View style={styles.buttons}>
+            <ButtonRow>
+                <Button label="Photos" disabled={busy} onPress={() => start(pickers.library)} />
+                <Button label="Browse files" disabled={busy} onPress={() => start(pickers.browser)} />
+            </ButtonRow>
+            <Button quiet label="Cancel" disabled={isSaving} onPress={onCancel} />
+        </View>
+    );
     return (
         <Dialog
             title={replaceId ? 'Replace photo' : 'Choose a photo'}
-            buttons={<Button quiet label="Cancel" disabled={isSaving} onPress={onCancel} />}
+            buttons={buttons}
             onDismiss={() => isSaving || onCancel()}
         >
-            {replaceId && (
-                <AppText>
-                    The present photo and any built files will go, and Brightness, Contrast and Gamma will be reset. The
-                    other settings stay.
-                </AppText>
-            )}
             {error && (
                 <Notice {...explain(error, 'The photo could not be imported')}>
                     {error instanceof PhotoAccessDenied && (
                         <Button label="Open Settings" onPress={pickers.openSettings} />
                     )}
                 </Notice>
+            )}
+            {replaceId && (
+                <AppText>
+                    The present photo and any built files will go, and Brightness, Contrast and Gamma will be reset. The
+                    other settings stay.
+                </AppText>
             )}
             {busy ? (
                 <>
@@ -60,13 +70,12 @@ export default function ImportSheet({ replaceId, isExample, pick, onDone, onCanc
                     One still picture, up to 40 MB and 40 megapixels. It stays on this device.
                 </AppText>
             )}
-            <Button label="Photos" disabled={busy} onPress={() => start(pickers.library)} />
-            <Button label="Browse files" disabled={busy} onPress={() => start(pickers.browser)} />
         </Dialog>
     );
 }
 
 const styles = StyleSheet.create({
+    buttons: { gap: 6 },
     track: { backgroundColor: palette.grey, borderRadius: 4, height: 8, overflow: 'hidden' },
     done: { backgroundColor: palette.raspberry, height: 8 },
 });
