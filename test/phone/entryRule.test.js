@@ -148,5 +148,11 @@ test('at rest the screen, the record and the kit agree, and no refused or cancel
     });
     // Chance seldom puts these in a row.
     const buildAfterFailedWrite = [['failNextWrite'], ['type', 'widthMm', 1], ['blur', 'widthMm'], ['build']];
-    await fc.assert(property, { seed: 15, numRuns: 80, examples: [[buildAfterFailedWrite]], endOnFailure: true });
+    const twoDrags = [
+        ['drag', 'widthMm', 17],
+        ['drag', 'maxThkMm', 12],
+        ['lift', 'widthMm'],
+    ];
+    const examples = [[buildAfterFailedWrite], [twoDrags]];
+    await fc.assert(property, { seed: 15, numRuns: 80, examples, endOnFailure: true });
 });
