@@ -118,15 +118,16 @@ export function createProjectStore(device) {
      * screen that asked may have gone by then.
      */
     async function duplicate(id) {
-        const { name, notes, params } = shown.project(id) ?? {};
+        const { name, notes, params, photo: shownPhoto } = shown.project(id) ?? {};
         forgetDuplicateFailure();
         try {
             return await add(async (folder, taken) => {
                 const { isExample, photo } = await readOrThrow(id);
+                const wasReplaced = photo.workingPath !== shownPhoto.workingPath;
                 return {
                     name: copyName(name, taken),
                     notes,
-                    params,
+                    params: wasReplaced ? { ...params, ...NEUTRAL_TONE } : params,
                     isExample,
                     photo: await photos.copy(photo, folder),
                 };

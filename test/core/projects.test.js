@@ -268,6 +268,14 @@ test.each([
     expect(await app.picture(app.project(copyId).photo)).toEqual(card(16, 12));
 });
 
+test('a duplicate asked for during a replacement has the new photo without the old tone', async () => {
+    const { app, id } = await oneProject();
+    await app.edit(id, { params: { widthMm: 120, gamma: 2 } });
+    const [, copyId] = await Promise.all([app.replacePhoto(id, prepared(card(12, 16))), app.duplicate(id)]);
+    expect(await app.picture(app.project(copyId).photo)).toEqual(card(12, 16));
+    expect(app.project(copyId).params).toMatchObject({ widthMm: 120, gamma: 1 });
+});
+
 test('a duplicate carries the notes and every setting, also those that had failed to save', async () => {
     const { app, device, id } = await oneProject();
     jest.spyOn(device.storage, 'set').mockRejectedValueOnce(new Error('busy'));
