@@ -74,7 +74,7 @@ export const READING_THE_COUPON = {
             'For a pale or tall flat panel, turn on Border to steady its thin wall. The top band then overhangs the picture, and may droop.',
             'Turn on Flip if you will look at the smooth side. Then Build.',
         ]),
-        "The coupon's values describe geometry only, not measured light transmission.",
+        'Coupon values describe geometry only, not measured light transmission.',
     ],
 };
 
