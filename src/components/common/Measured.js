@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 /** Takes the room that it is given, and calls `children` with that size in whole points once it is known. */
-export default function Measured({ style, children, ...props }) {
+export default function Measured({ children, ...props }) {
     const [size, setSize] = useState(null);
 
     function measure({ nativeEvent: { layout } }) {
@@ -13,7 +13,7 @@ export default function Measured({ style, children, ...props }) {
     }
 
     return (
-        <View style={[styles.room, style]} onLayout={measure} {...props}>
+        <View style={styles.room} onLayout={measure} {...props}>
             <View style={StyleSheet.absoluteFill}>{size && children(size)}</View>
         </View>
     );
