@@ -5,10 +5,11 @@ import * as fc from 'fast-check';
 import { checkFileSize, checkHeader as headerSlices } from '../../src/photo/header';
 import { UserError } from '../../src/utilities/errors';
 import { runNow } from '../../src/utilities/pacing';
+import { u32 } from '../support/bigEndian';
 import { ENDLESS_FILES } from '../support/endlessFiles';
 import { bmp, box, gif, heif, webp } from '../support/headers';
 import { bytePerBlockJpeg } from '../support/jpegParts';
-import { bytesOf, card, draw, exifOf, jpegOf, pngOf, u32, withExif, withSegment } from '../support/pictures';
+import { bytesOf, card, draw, exifOf, jpegOf, pngOf, withExif, withSegment } from '../support/pictures';
 import { withChunk } from '../support/pngChunk.mjs';
 import { randomFrom } from '../support/random.mjs';
 

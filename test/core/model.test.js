@@ -7,17 +7,18 @@ import { modelSlices } from '../../src/engine/model';
 import { DEFAULT_PARAMS, SHAPES } from '../../src/engine/params';
 import { sampleGrid } from '../../src/engine/sampling';
 import { exportSize, validWidths } from '../../src/engine/sizing';
-import { stlChunks, stlSize } from '../../src/engine/stl';
+import { stlSize } from '../../src/engine/stl';
 import { triangleIndices } from '../../src/engine/strips';
 import { shrinkSteps } from '../../src/photo/shrinking';
 import { runNow } from '../../src/utilities/pacing';
+import { hundredths } from '../support/anyPicture';
 import { card, draw } from '../support/pictures';
 import { randomFrom } from '../support/random.mjs';
-import { areaOf, frontOf, readStl, shellFaults, unroll, volumeOf } from '../support/stl';
+import { areaOf, frontOf, shellFaults, unroll, volumeOf } from '../support/stl';
+import { stlOf } from '../support/stlOf';
 
 const TOLERANCE_MM = 0.002;
 
-const stlOf = (mesh) => readStl(Buffer.concat(Array.from(stlChunks(mesh), (chunk) => Buffer.from(chunk))));
 const photoOf = ({ width, height }) => ({ originalWidthPx: width, originalHeightPx: height });
 
 function model(picture, changes, original = picture) {
@@ -212,7 +213,6 @@ test('a 512 × 384 model stays under 20 MB', () => {
 });
 
 test('the coupon is one solid of 21 even steps, for any thickness range', () => {
-    const hundredths = (min, max) => fc.integer({ min, max }).map((value) => value / 100);
     const property = fc.property(hundredths(60, 160), hundredths(200, 500), (minThkMm, maxThkMm) => {
         const stl = stlOf(couponMesh({ minThkMm, maxThkMm }));
         expect(shellFaults(stl)).toEqual([]);

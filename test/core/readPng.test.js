@@ -1,7 +1,8 @@
 import { pngChunks } from '../../src/photo/chunks';
 import { readGray } from '../../src/photo/readPng';
 import { runNow } from '../../src/utilities/pacing';
-import { bytesOf, card, pngOf, u32 } from '../support/pictures';
+import { u32 } from '../support/bigEndian';
+import { bytesOf, card, pngOf } from '../support/pictures';
 import { chunkOf } from '../support/pngChunk.mjs';
 
 const picture = card(40, 30);

@@ -3,12 +3,12 @@ import * as fc from 'fast-check';
 import { modelSlices } from '../../src/engine/model';
 import { DEFAULT_PARAMS, SHAPES } from '../../src/engine/params';
 import { exportSize } from '../../src/engine/sizing';
-import { stlChunks } from '../../src/engine/stl';
 import { mmRange } from '../../src/utilities/format';
 import { runNow } from '../../src/utilities/pacing';
 import { anyPicture, anyTone } from '../support/anyPicture';
 import { draw } from '../support/pictures';
-import { frontOf, readStl } from '../support/stl';
+import { frontOf } from '../support/stl';
+import { stlOf } from '../support/stlOf';
 
 function modelOf(picture, changes) {
     const params = { ...DEFAULT_PARAMS, samples: 128, ...changes };
@@ -49,8 +49,7 @@ test('it is the range that the STL measures inside its border', () => {
     });
     const property = fc.property(anyPicture, anyTone, anyPanel, (picture, tone, panel) => {
         const { mesh, stats } = modelOf(picture, { ...tone, ...panel, maxThkMm: 5 });
-        const stl = readStl(Buffer.concat(Array.from(stlChunks(mesh), (chunk) => Buffer.from(chunk))));
-        const { xs, ys, rows } = frontOf(stl, panel.widthMm, SHAPES[panel.shape].degrees);
+        const { xs, ys, rows } = frontOf(stlOf(mesh), panel.widthMm, SHAPES[panel.shape].degrees);
         const isInside = (lines) => (_, i) => !panel.border || Math.min(lines[i], lines.at(-1) - lines[i]) > 2.001;
         const thicknesses = rows.filter(isInside(ys)).flatMap((row) => row.filter(isInside(xs)));
         expect(stats.usedThicknessMm.min).toBeCloseTo(Math.min(...thicknesses), 3);

@@ -18,7 +18,7 @@ export const anyPicture = fc
         });
     });
 
-const hundredths = (min, max) => fc.integer({ min, max }).map((value) => value / 100);
+export const hundredths = (min, max) => fc.integer({ min, max }).map((value) => value / 100);
 
 export const anyTone = fc.record({
     brightness: fc.oneof(fc.constant(0), hundredths(-100, 100)),

@@ -1,7 +1,8 @@
 import { zlibSync } from 'fflate';
 import { PNG } from 'pngjs';
 
-import { bytesOf, pixelsPng, u16, u32 } from './pictures';
+import { u16, u32 } from './bigEndian';
+import { bytesOf, pixelsPng } from './pictures';
 import { withChunk } from './pngChunk.mjs';
 
 const fixed = (value) => u32(Math.round(value * 65536));

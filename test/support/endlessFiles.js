@@ -1,6 +1,7 @@
 // Files of about `size` bytes that would keep an unbounded header check busy, each with the verdict that it should get.
 // The benchmark times them on Hermes, so they are made with typed arrays alone.
-import { flat, frame, scan, segment, SOI, table, u16, u32 } from './jpegParts';
+import { u16, u32 } from './bigEndian';
+import { flat, frame, scan, segment, SOI, table } from './jpegParts';
 
 /** `head`, then `unit` as often as fits, then `tail`. */
 function filled(size, head, unit, tail = []) {

@@ -1,5 +1,6 @@
 // The smallest files that each format's header check can judge. Only the GIFs would decode.
-import { bytesOf, u16, u32 } from './pictures';
+import { u16, u32 } from './bigEndian';
+import { bytesOf } from './pictures';
 
 const little = (bytes) => [...bytes].reverse();
 

@@ -1,7 +1,7 @@
 // The pieces of a gray JPEG, as plain arrays of bytes.
+import { u16 } from './bigEndian';
+
 const codes = (part) => (typeof part === 'string' ? Array.from(part, (letter) => letter.charCodeAt(0)) : part);
-export const u32 = (value) => [24, 16, 8, 0].map((shift) => (value >>> shift) & 255);
-export const u16 = (value) => u32(value).slice(2);
 export const flat = (parts) => parts.flatMap(codes);
 
 export const SOI = [0xff, 0xd8];

@@ -2,6 +2,8 @@
 import { encode as encodeJpeg } from 'jpeg-js';
 import { PNG } from 'pngjs';
 
+import { u16, u32 } from './bigEndian';
+
 /** A gray picture. `shade` gets each pixel's centre. */
 export function draw(width, height, shade) {
     const data = new Uint8Array(width * height);
@@ -32,9 +34,6 @@ export function pixelsPng(pixels, options = {}) {
 
 export const bytesOf = (...parts) =>
     Buffer.concat(parts.map((part) => (typeof part === 'string' ? Buffer.from(part, 'latin1') : Buffer.from(part))));
-
-export const u16 = (value) => [(value >> 8) & 255, value & 255];
-export const u32 = (value) => [...u16(value >>> 16), ...u16(value)];
 
 export const withSegment = (jpeg, marker, body) =>
     bytesOf(jpeg.subarray(0, 2), [0xff, marker], u16(body.length + 2), body, jpeg.subarray(2));
