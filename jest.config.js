@@ -20,6 +20,7 @@ const phone = (platform) => ({
     ...common,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    resolver: 'react-native-reanimated/jest/resolver',
     transform: { '\\.mjs$': 'babel-jest' },
     testMatch: ['<rootDir>/test/phone/*.test.js'],
     setupFilesAfterEnv: ['<rootDir>/test/phone/setup.js'],

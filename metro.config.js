@@ -1,3 +1,6 @@
+// Expo's server needs this at each reload and edit, and Node 20 lacks it.
+require('core-js/actual/promise/with-resolvers');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 // jsPDF imports these for features that the report does not use.

@@ -52,6 +52,9 @@ try {
         /name="android:forceDarkAllowed"[^>]*>false</,
     );
 
+    // Shrinking renames classes, and an error's code, such as a cancelled folder pick's, is made from its class's name.
+    assert.match(read('android/gradle.properties'), /^android\.enableMinifyInReleaseBuilds=false$/m);
+
     const handled = /android:configChanges="([^"]*)"/.exec(manifest)[1].split('|');
     const settings = ['fontScale', 'fontWeightAdjustment', 'density', 'locale', 'layoutDirection', 'colorMode'];
     assert.deepEqual(
@@ -65,16 +68,15 @@ try {
         'NSPhotoLibraryAddUsageDescription',
         'NSPhotoLibraryUsageDescription',
     ]);
-    assert.match(plist, /UIApplicationSceneManifest[^]*EXExpoAppSceneDelegate/);
+    assert.match(plist, /UIApplicationSceneManifest[^]*\.SceneDelegate/);
+    assert.match(plist, /UIViewControllerBasedStatusBarAppearance<\/key>\s*<true/);
     assert.match(delegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
     // The scene's own start needs the factory that this method makes, so the method still runs at every launch.
     assert.match(
         delegate,
         /didFinishLaunchingWithOptions[^{]*\{\s+var noBackup[^}]*isExcludedFromBackup = true[^}]*setResourceValues[^}]*reactNativeFactory = factory/,
     );
-    console.log(
-        'The manifest, theme, Info.plist and app delegate have the settings that a release needs, and no more.',
-    );
+    console.log('The native projects have the settings that a release needs, and no more.');
 } finally {
     fs.rmSync(copy, { recursive: true, force: true });
 }

@@ -28,7 +28,7 @@ export async function writeFile(file, content) {
     });
     let size = 0;
     const write = (chunk) => {
-        writing(() => handle.writeBytes(plain(chunk)));
+        writing(() => handle.writeBytesSync(plain(chunk)));
         size += chunk.length;
     };
     try {
@@ -48,7 +48,7 @@ const files = {
         const handle = fileAt(path).open(FileMode.ReadOnly);
         try {
             handle.offset = range.offset;
-            return handle.readBytes(range.length);
+            return handle.readBytesSync(range.length);
         } finally {
             handle.close();
         }

@@ -56,7 +56,7 @@ function notHandedOver(cause) {
 async function copyIn(original, copy) {
     await original.copy(copy).catch(notHandedOver);
     if (copy.size > 0) return;
-    // A provider that streams has no length, so Android copies nothing. Only `bytes` reads it, and all at once.
+    // An Expo Go with expo-file-system before 58.0.14 copies nothing from a provider that streams. `bytes` reads it.
     const bytes = await original.bytes().catch(notHandedOver);
     checkFileSize(bytes.length);
     await writeFile(copy, bytes);

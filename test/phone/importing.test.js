@@ -119,8 +119,11 @@ test('a picture that decodes larger than its header says is too large', async ()
     expect(system.resizes).toEqual([]);
 });
 
-test('a provider that streams gives its photo, within the size limit', async () => {
-    disk.providerStreams = true;
+test.each([
+    ['a build of the app', false],
+    ['an older Expo Go', true],
+])('in %s, a provider that streams gives its photo, within the size limit', async (_, skipsPipes) => {
+    Object.assign(disk, { providerStreams: true, skipsPipes });
     offerPhoto({ size: null });
     expect((await importWith('browser')).picture).toEqual(card(40, 30));
     offerPhoto({ bytes: Buffer.alloc(40_000_001), size: null });

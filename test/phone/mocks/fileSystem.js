@@ -7,14 +7,16 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { Platform } from 'react-native';
 
 import { PathUtilities } from '../../../node_modules/expo-file-system/src/pathUtilities';
+import { nextTask } from '../../../src/utilities/pacing';
 import { documentPath, documentUri, freeName, isDocument, pickedTree } from './provider';
 
 const root = fs.mkdtempSync(path.join(os.tmpdir(), 'lithophane-phone-'));
 
 /**
  * `room` is how many more bytes can be written. `reported` overrides the free space that the system states.
- * `providerStreams` makes the provider hand over pipes, which have no length. The folder that Android's picker grants
- * is on a stick, which has its own `stickRoom` and can be pulled out.
+ * `providerStreams` makes the provider hand over pipes, which have no length. An Expo Go with an expo-file-system older
+ * than ours `skipsPipes` when it copies. The folder that Android's picker grants is on a stick, which has its own
+ * `stickRoom` and can be pulled out.
  */
 export const disk = {
     root,
@@ -27,6 +29,7 @@ export const disk = {
             reported: undefined,
             failsSilently: false,
             providerStreams: false,
+            skipsPipes: false,
             providerReusesFolders: false,
             stickRoom: 1e10,
             isStickOut: false,
@@ -116,7 +119,7 @@ export class File extends Entry {
     }
     get size() {
         if (this.isPipe) return 0;
-        return this.stats?.size ?? null;
+        return this.stats?.size ?? 0;
     }
     create({ intermediates, overwrite } = {}) {
         if (intermediates) fs.mkdirSync(path.dirname(this.path), { recursive: true });
@@ -134,27 +137,40 @@ export class File extends Entry {
             return append(path.join(target.path, this.name), bytes, 'stickRoom');
         }
         target.create();
-        if (!this.isPipe) append(target.path, bytes);
+        if (!(this.isPipe && disk.skipsPipes)) append(target.path, bytes);
     }
     open(mode) {
-        const { path: file } = this;
-        fs.accessSync(file);
+        fs.accessSync(this.path);
         if (this.isPipe) throw new Error('Illegal seek');
+        return new FileHandle(this.path, mode);
+    }
+}
+
+/** `readBytes` and `writeBytes` run on another thread, so they can come after a `close`. */
+class FileHandle {
+    offset = 0;
+    isClosed = false;
+
+    constructor(file, mode) {
+        Object.assign(this, { file, mode });
         disk.openHandles++;
-        return {
-            offset: 0,
-            readBytes(length) {
-                const bytes = new Uint8Array(fs.readFileSync(file).subarray(this.offset, this.offset + length));
-                this.offset += bytes.length;
-                return bytes;
-            },
-            writeBytes(bytes) {
-                const kind = Platform.OS === 'ios' ? bytes.constructor.name : bytes[Symbol.toStringTag];
-                if (mode === 'r' || kind !== 'Uint8Array') throw new Error('Cannot write that');
-                append(file, bytes);
-            },
-            close: () => disk.openHandles--,
-        };
+    }
+    readBytesSync(length) {
+        if (this.isClosed || this.mode === 'w') throw new Error('Cannot read that');
+        const bytes = new Uint8Array(fs.readFileSync(this.file).subarray(this.offset, this.offset + length));
+        this.offset += bytes.length;
+        return bytes;
+    }
+    writeBytesSync(bytes) {
+        const kind = Platform.OS === 'ios' ? bytes.constructor.name : bytes[Symbol.toStringTag];
+        if (this.isClosed || this.mode === 'r' || kind !== 'Uint8Array') throw new Error('Cannot write that');
+        append(this.file, bytes);
+    }
+    readBytes = (length) => nextTask().then(() => this.readBytesSync(length));
+    writeBytes = (bytes) => nextTask().then(() => this.writeBytesSync(bytes));
+    close() {
+        this.isClosed = true;
+        disk.openHandles--;
     }
 }
 
