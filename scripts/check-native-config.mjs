@@ -55,13 +55,6 @@ try {
     // Shrinking renames classes, and an error's code, such as a cancelled folder pick's, is made from its class's name.
     assert.match(read('android/gradle.properties'), /^android\.enableMinifyInReleaseBuilds=false$/m);
 
-    const handled = /android:configChanges="([^"]*)"/.exec(manifest)[1].split('|');
-    const settings = ['fontScale', 'fontWeightAdjustment', 'density', 'locale', 'layoutDirection', 'colorMode'];
-    assert.deepEqual(
-        ['orientation', 'screenSize', 'uiMode', ...settings].filter((change) => !handled.includes(change)),
-        [],
-    );
-
     const plist = read('ios/LithophaneMaker/Info.plist');
     const delegate = read('ios/LithophaneMaker/AppDelegate.swift');
     assert.deepEqual(plist.match(/\w+UsageDescription/g).sort(), [

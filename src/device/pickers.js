@@ -10,7 +10,6 @@ import { checkFileSize } from '../photo/header';
 import { LEAST_FREE_BYTES, logHidden, needingSpace, PhotoAccessDenied, UserError } from '../utilities/errors';
 import { deleteCacheCopy, isCacheCopy, newCacheFile } from './cache';
 import { writeFile } from './files';
-import { isLauncherLost } from './launcher';
 import { asNoSpace } from './space';
 import storage from './storage';
 
@@ -34,21 +33,20 @@ const UNALTERED = {
 // Android's picker gives a media id as the name, or the random name of its own copy.
 const MACHINE_NAME = /^(\d+|[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12})(\.\w+)?$/i;
 
-// If Android recreates the activity and the process lives on, the library no longer opens: its launcher is
-// unregistered, or it still waits for the pick that was lost. The file browser does not go through that launcher.
+// If Android recreates the activity during a pick and the process lives on, the library no longer opens: it still
+// waits for that pick. The file browser is another module, and does open.
 let libraryIsWaiting = false;
 let libraryIsStuck = false;
 // A pick's result can be parked a moment after the app has started and found none.
 let lostIntent;
 
-const stuckLibrary = (cause) =>
-    new UserError('Photos cannot open just now', 'Use Browse files, or close the app fully and reopen it.', { cause });
+const stuckLibrary = () =>
+    new UserError('Photos cannot open just now', 'Use Browse files, or close the app fully and reopen it.');
 
 const lostPick = () =>
     new UserError('No photo arrived', 'Android closed the app while you were choosing. Use Browse files to get it.');
 
 function notHandedOver(cause) {
-    if (isLauncherLost(cause)) throw stuckLibrary(cause);
     const hint = 'If it is stored in the cloud, download it to this device first.';
     throw asNoSpace(cause, new UserError('The photo could not be opened', hint, { cause }));
 }

@@ -3,13 +3,10 @@ import { Directory, File } from 'expo-file-system';
 
 import { Cancelled, logHidden, UserError } from '../utilities/errors';
 import { fileUri } from './files';
-import { isLauncherLost } from './launcher';
 import { saysNoSpace } from './space';
 
 function notPicked(cause) {
-    if (cause.code === 'ERR_PICKER_CANCELLED') throw new Cancelled();
-    if (!isLauncherLost(cause)) throw cause;
-    throw new UserError('Folders cannot open just now', 'Close the app fully and reopen it.', { cause });
+    throw cause.code === 'ERR_PICKER_CANCELLED' ? new Cancelled() : cause;
 }
 
 function newFolderIn(parent, name) {

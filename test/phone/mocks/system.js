@@ -65,10 +65,3 @@ export function losePick() {
     launchImageLibraryAsync.mockResolvedValueOnce(CANCELLED);
     return () => end(CANCELLED);
 }
-
-export const LOST_LAUNCHER =
-    'Call to function has been rejected.\n→ Caused by: ' +
-    'java.lang.IllegalStateException: Attempting to launch an unregistered ActivityResultLauncher';
-
-/** Android has recreated the activity at some other time. */
-export const unregisterLauncher = () => launchImageLibraryAsync.mockRejectedValue(new Error(LOST_LAUNCHER));
