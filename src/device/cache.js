@@ -5,7 +5,8 @@ import { logHidden } from '../utilities/errors';
 import { comparableUri } from './uris';
 
 const OWN_CACHE = 'Import';
-const CACHE_FOLDERS = [OWN_CACHE, 'ImagePicker', 'DocumentPicker', 'ImageManipulator', 'Print'];
+const PRINT_CACHE = 'Print';
+const CACHE_FOLDERS = [OWN_CACHE, 'ImagePicker', 'DocumentPicker', 'ImageManipulator', PRINT_CACHE];
 
 function tryDelete(entry) {
     try {
@@ -34,3 +35,6 @@ export function deleteCacheCopy(uri) {
 export function sweepCache() {
     for (const folder of CACHE_FOLDERS) tryDelete(new Directory(Paths.cache, folder));
 }
+
+/** Android leaves a file behind when its printing hangs or fails, and does not say which. */
+export const sweepPrinted = () => tryDelete(new Directory(Paths.cache, PRINT_CACHE));

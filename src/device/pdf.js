@@ -3,11 +3,12 @@ import { printToFileAsync } from 'expo-print';
 
 import { reportHtml } from '../kit/reportHtml';
 import { PAGE } from '../kit/typesetting';
-import { Cancelled, UserError } from '../utilities/errors';
-import { deleteCacheCopy } from './cache';
+import { Cancelled, logHidden, NoSpaceError, UserError } from '../utilities/errors';
+import { deleteCacheCopy, sweepPrinted } from './cache';
 import { asNoSpace } from './space';
 
-const TIMEOUT_MS = 30_000;
+const ATTEMPTS = 4;
+const PATIENCE_MS = 8000;
 
 async function print(html) {
     // As base64, because in Expo Go on Android the printed file may lie outside the folders that the app can read.
@@ -23,18 +24,33 @@ async function print(html) {
     }
 }
 
+/** Printing has no timeout of its own. This gives up waiting, but cannot stop it. */
+function withPatience(printing) {
+    let timer;
+    const tooLong = new Promise((_, reject) => {
+        timer = setTimeout(() => reject(new UserError('The PDF took too long', 'Try building again.')), PATIENCE_MS);
+    });
+    return Promise.race([printing, tooLong]).finally(() => clearTimeout(timer));
+}
+
+/** Android's printing hangs or fails at random. An attempt that was only slow may still be the first to finish. */
+async function firstWholePdf(html, cancelling) {
+    const earlier = [];
+    for (;;) {
+        const attempt = print(html).catch((error) => Promise.reject(asNoSpace(error)));
+        try {
+            return await withPatience(Promise.race([cancelling, attempt, ...earlier]));
+        } catch (error) {
+            earlier.push(new Promise((resolve) => attempt.then(resolve, logHidden)));
+            if (error instanceof Cancelled || error instanceof NoSpaceError || earlier.length === ATTEMPTS) throw error;
+        }
+    }
+}
+
 const pdf = {
-    /** The system's printing has no timeout or cancel of its own. A late result is deleted all the same. */
     render(pages, signal) {
-        let timer;
-        return new Promise((resolve, reject) => {
-            const tooLong = new UserError('The PDF took too long', 'Try building again.');
-            timer = setTimeout(() => reject(tooLong), TIMEOUT_MS);
-            signal.addEventListener('abort', () => reject(new Cancelled()));
-            print(reportHtml(pages))
-                .catch((error) => Promise.reject(asNoSpace(error)))
-                .then(resolve, reject);
-        }).finally(() => clearTimeout(timer));
+        const cancelling = new Promise((_, reject) => signal.addEventListener('abort', () => reject(new Cancelled())));
+        return firstWholePdf(reportHtml(pages), cancelling).finally(sweepPrinted);
     },
 };
 

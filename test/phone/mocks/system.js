@@ -1,4 +1,6 @@
 // What the system's pickers and printer do, arranged by a test.
+import { randomUUID } from 'node:crypto';
+
 import { getDocumentAsync } from 'expo-document-picker';
 import { getPendingResultAsync, launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
@@ -12,11 +14,24 @@ import { system } from './manipulator';
 const CANCELLED = { canceled: true, assets: null };
 export const PDF = '%PDF-1.4 a printed report %%EOF\n';
 
+const newPrintFile = (pdf) => disk.plant(`cache/Print/${randomUUID()}.pdf`, pdf);
+
 /** iOS wraps its base64 in lines. */
 export const printed = (pdf = PDF) => ({
-    uri: disk.plant('cache/Print/report.pdf', pdf),
+    uri: newPrintFile(pdf),
     base64: Buffer.from(pdf).toString('base64').replace(/.{16}/g, '$&\n'),
 });
+
+/** Android makes its file before it prints, and leaves it behind if the printing then hangs or fails. */
+export function printingHangs() {
+    newPrintFile('');
+    return new Promise(() => {});
+}
+
+export async function printingFails() {
+    newPrintFile('%PDF');
+    throw new Error('An error occurred while writing the PDF data');
+}
 
 export function resetSystem() {
     disk.reset();
