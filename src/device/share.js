@@ -1,4 +1,5 @@
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { fileUri } from './files';
 
@@ -11,7 +12,11 @@ const share = {
         if (sheetIsOpen) return;
         sheetIsOpen = true;
         try {
-            await shareAsync(fileUri(path), { mimeType, anchor: { ...point, width: 1, height: 1 } });
+            await shareAsync(fileUri(path), {
+                // iOS would add the extension that it prefers for a type to the file's name.
+                mimeType: Platform.OS === 'android' ? mimeType : undefined,
+                anchor: { ...point, width: 1, height: 1 },
+            });
         } finally {
             sheetIsOpen = false;
         }
