@@ -13,6 +13,7 @@ import TapShield from './src/components/common/TapShield';
 import ProjectsProvider from './src/components/projects/ProjectsProvider';
 import withProject from './src/components/projects/withProject';
 import linking from './src/device/linking';
+import { statusBarStyle } from './src/device/statusBar';
 import About from './src/screens/About';
 import Crashed from './src/screens/Crashed';
 import Details from './src/screens/Details';
@@ -47,7 +48,11 @@ export default function App() {
                             <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
                                 <StatusBar style="light" />
                                 <Stack.Navigator
-                                    screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
+                                    screenOptions={{
+                                        headerShown: false,
+                                        fullScreenGestureEnabled: false,
+                                        statusBarStyle: statusBarStyle(),
+                                    }}
                                 >
                                     {Object.entries(SCREENS).map(([name, screen]) => (
                                         <Stack.Screen key={name} name={name} component={screen} />

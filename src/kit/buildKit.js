@@ -18,7 +18,7 @@ import { CHUNK_BYTES, zipFiles } from './zip';
 
 export const BUILD_STEPS = ['Mesh', 'STL', 'Coupon', 'PDF', 'ZIP'];
 
-// For the small files, and because a phone reports raw free space, of which an app cannot use all.
+// For the small files, and because an iPhone reports raw free space, of which an app cannot use all.
 const SPARE_BYTES = 5_000_000;
 
 function* chunksOf(bytes) {

@@ -6,7 +6,7 @@ export class UserError extends Error {
     }
 }
 
-/** A phone reports raw free space, so its writes start to fail somewhat above zero. Small work is safe above this. */
+/** An iPhone reports raw free space, so its writes start to fail somewhat above zero. Small work is safe above this. */
 export const LEAST_FREE_BYTES = 20_000_000;
 
 export class NoSpaceError extends UserError {

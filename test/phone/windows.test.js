@@ -1,11 +1,15 @@
 // Dialogs, pickers and the keyboard, which on a phone come and go in their own time.
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { isRunningInExpoGo } from 'expo';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { DeviceEventEmitter, Modal, Platform, StyleSheet, TextInput } from 'react-native';
+import { DeviceEventEmitter, Modal, Platform, StatusBar, StyleSheet, TextInput } from 'react-native';
+import { ScreenStackItem } from 'react-native-screens';
 
-import { button, chooseInMenu, finishWork, launchAt, openProject, tap } from './app';
+import { button, chooseInMenu, finishWork, launchAt, openProject, SLOW, tap } from './app';
 import { offerPhoto } from './mocks/system';
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 
 const PICKER_LEAVES_IN_MS = 500;
 
@@ -45,7 +49,21 @@ test.each([
     const wasFocused = () => input.focus.mock.contexts.includes(input);
     expect([autoFocus, selectTextOnFocus, wasFocused()]).toEqual([undefined, title === 'Rename', false]);
     fireEvent(dialog, 'show');
-    expect(wasFocused()).toBe(true);
+    // Android's window takes the focus a moment after it reports that it is shown.
+    const isFocusedSoon = await new Promise((resolve) => setTimeout(() => resolve(wasFocused()), 99));
+    expect(isFocusedSoon).toBe(Platform.OS === 'ios');
+    await waitFor(() => expect(wasFocused()).toBe(true), SLOW);
+});
+
+test.each([
+    ['a build of the app', false, 'light'],
+    ['Expo Go, where asking its screens would log an error', true, undefined],
+])('the status bar is light in %s', async (_, isExpoGo, onIos) => {
+    isRunningInExpoGo.mockReturnValue(isExpoGo);
+    await openProject();
+    const styles = screen.UNSAFE_getAllByType(ScreenStackItem).map(({ props }) => props.statusBarStyle);
+    expect(styles).toEqual(Array(2).fill(Platform.OS === 'ios' ? onIos : undefined));
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe('light-content');
 });
 
 test('number boxes align their text left, or Android would keep a swipe on one from the list', async () => {

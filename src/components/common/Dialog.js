@@ -11,6 +11,8 @@ import useKeyboardTop from './useKeyboardTop';
 import useLayout from './useLayout';
 
 const HANDOVER_MS = 50;
+// Android reports that a dialog is shown before its window can have a keyboard.
+const WINDOW_FOCUS_MS = 150;
 
 /** iOS may show neither of two dialogs that are swapped in one commit, so each lets any other go first. */
 function useHandover() {
@@ -35,6 +37,7 @@ export default function Dialog({ title, buttons, isTyping, focusRef, onDismiss, 
     const isOwnTurn = useHandover();
     const margins = { marginTop: top + 6, marginBottom: isSqueezed ? 6 : bottom + 6 };
     const isLow = isSideways || isSqueezed;
+    const focus = () => focusRef?.current?.focus();
     useLayoutEffect(() => shieldScreen, []);
 
     return (
@@ -45,7 +48,7 @@ export default function Dialog({ title, buttons, isTyping, focusRef, onDismiss, 
             navigationBarTranslucent
             aria-label={title}
             supportedOrientations={['portrait', 'landscape']}
-            onShow={() => focusRef?.current?.focus()}
+            onShow={Platform.OS === 'android' ? () => setTimeout(focus, WINDOW_FOCUS_MS) : focus}
             onRequestClose={onDismiss}
         >
             <KeyboardAvoidingView behavior="padding" style={styles.dim}>
