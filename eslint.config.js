@@ -18,7 +18,7 @@ module.exports = defineConfig([
         files: ['*.config.js', 'bench/**', 'plugins/**', 'scripts/**', 'test/**'],
         languageOptions: { globals: globals.node },
     },
-    { files: ['test/**'], ignores: ['test/browser/**'], languageOptions: { globals: globals.jest } },
+    { files: ['test/**'], ignores: ['test/{browser,server}/**'], languageOptions: { globals: globals.jest } },
     {
         files: ['src/**'],
         rules: {
