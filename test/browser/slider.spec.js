@@ -80,6 +80,19 @@ test('the thumb takes touches over 44 points, moves as far as the finger, and sa
     await expect.poll(saved).toMatchObject([{ params: { widthMm } }]);
 });
 
+test('of two fingers on two thumbs the first drags, and the screen shows what is saved', async ({
+    app,
+    thumb,
+    saved,
+}) => {
+    await app.create();
+    const lower = await thumbOf(app.slider('Maximum thickness'));
+    await thumb.dragBoth([await thumbOf(app.slider('Minimum thickness')), lower], 143);
+    await thumb.lift();
+    await expect.poll(saved).toMatchObject([{ params: { minThkMm: 1.3, maxThkMm: 3 } }]);
+    await expect(app.field('Maximum thickness in mm')).toHaveValue('3');
+});
+
 test('a mouse drags from anywhere', async ({ app, page, saved }) => {
     await app.create();
     const { x, y } = await centreOf(app.slider('Width'));

@@ -25,7 +25,7 @@ export async function thumbOf(slider) {
 
 async function thumbFor(page) {
     const session = await page.context().newCDPSession(page);
-    const send = (type, point) => session.send('Input.dispatchTouchEvent', { type, touchPoints: point ? [point] : [] });
+    const send = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
     const thumb = {
         lift: () => send('touchEnd'),
         /** As when the system takes the touch for a gesture of its own. */
@@ -39,6 +39,13 @@ async function thumbFor(page) {
                     await send('touchMove', { x: along('x'), y: along('y') });
                 }
             }
+            await page.waitForTimeout(REST_MS);
+        },
+        /** Two fingers come down at `points`, and go `right` together. */
+        async dragBoth(points, right) {
+            const after = (moves) => points.map(({ x, y }, id) => ({ id, x: x + (right * moves) / MOVES, y }));
+            await send('touchStart', ...after(0));
+            for (let i = 1; i <= MOVES; i++) await send('touchMove', ...after(i));
             await page.waitForTimeout(REST_MS);
         },
         /** The finger may slip to `slippedTo` before it lifts. */
