@@ -22,17 +22,13 @@ function percentile(counts, total, share) {
     return bin / BINS_PER_LEVEL;
 }
 
-/**
- * The `darkest` and `lightest` sample inside the border, exactly, and the 20th, 50th and 80th percentile as `low`,
- * `median` and `high`.
- */
+/** The `darkest` and `lightest` sample inside the border, exactly, and the 80th percentile as `high`. */
 export function usedGrays(grays, size, border) {
     const rows = insideBorder(grays, size, border);
     const { min: darkest, max: lightest } = rangeOf(rows.flatMap((row) => Object.values(rangeOf(row))));
     const counts = new Uint32Array(255 * BINS_PER_LEVEL + 1);
     for (const row of rows) countRow(counts, row);
-    const [low, median, high] = [0.2, 0.5, 0.8].map((share) => percentile(counts, rows.length * rows[0].length, share));
-    return { darkest, lightest, low, median, high };
+    return { darkest, lightest, high: percentile(counts, rows.length * rows[0].length, 0.8) };
 }
 
 /** The thinnest and thickest that those grays come out, as { min, max } in mm. */

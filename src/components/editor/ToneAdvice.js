@@ -5,8 +5,9 @@ import { adviceFor } from '../../engine/spread';
 import Button from '../common/Button';
 import Notice from '../common/Notice';
 
+// No rule can tell a dim room from a night sky that should stay black, so that choice is left to the user.
 const WORDS = {
-    dark: { title: 'Most of this picture is dark' },
+    dark: { title: 'Most of this picture is dark', detail: 'Spread only if that hides the subject.' },
     faint: { title: 'This picture has little contrast' },
     photoApp: {
         title: 'This picture is faint',
