@@ -23,7 +23,10 @@ export function modelFacts(params, stats) {
         ['Height', exactHeightLabel(stats.heightMm)],
         ['Bounding box', `${measuredBoxLabel(stats)} (X × Y × Z)`],
         ['Thickness', `${mmRange({ min: params.minThkMm, max: params.maxThkMm })}, light to dark`],
-        ['Thickness used', `${mmRange(stats.usedThicknessMm)} by the picture`],
+        [
+            'Thickness used',
+            `${mmRange(stats.usedThicknessMm)} ${params.border ? 'inside the border' : 'by the picture'}`,
+        ],
         ['Border', params.border ? `${mm(BORDER_MM)} at maximum thickness` : 'None'],
         ['Samples', `${params.samples} on the longest edge (${gridSize(stats)} grid)`],
         ['Sample spacing', mm(stats.spacingMm, 3)],

@@ -9,6 +9,12 @@ const { minThkMm, maxThkMm } = RANGES;
 
 const numbered = (steps) => steps.map((step, i) => `${i + 1}. ${step}`);
 
+/** A paragraph's `words`, and its `number` if it is a step, such as "1.". */
+export function splitStep(paragraph) {
+    const [, number, words] = /^(?:(\d+\.) )?(.*)$/.exec(paragraph);
+    return { number, words };
+}
+
 export const COUPON_PURPOSE =
     'The coupon is a test strip for choosing thicknesses. Print one for your filament and lamp, and reuse its result in later projects.';
 
@@ -16,7 +22,7 @@ const COUPON_FIRST = {
     heading: 'Print the coupon first',
     paragraphs: [
         COUPON_PURPOSE,
-        `Build makes it, as the file that ends in ${KIT_FILES.coupon.suffix}. It prints in about half an hour. Read it before you print the panel, which takes hours.`,
+        `Build makes it, as the file that ends in ${KIT_FILES.coupon.suffix}. At 0.2 mm layers it prints in half an hour to an hour. Read it before you print the panel, which takes hours.`,
     ],
 };
 
@@ -67,10 +73,10 @@ export const READING_THE_COUPON = {
     paragraphs: [
         ...numbered([
             `Hold the printed coupon in front of your lamp. Step 0 is the thin end: count ${mm(COUPON.stepMm)} a step from there.`,
-            'For Minimum thickness, pick the thinnest step that glows evenly, with no glare or pinholes.',
-            'For Maximum thickness, pick the first step as dark as you want black. If none is, raise that setting, Build, and print the new coupon.',
+            `For Maximum thickness, pick the first step as dark as you want black. If none is, raise it (up to ${mm(maxThkMm.max)}), Build, and print the new coupon.`,
+            'For Minimum thickness, use only the last coupon that you printed. Pick its thinnest step that glows evenly, with no glare or pinholes.',
             'Look up both steps in the Z column on page 2 of the PDF report. Each Build gives the same table until you change a thickness.',
-            `Only then type both thicknesses, to two decimals. Use a Minimum of at most ${mm(minThkMm.max)} and a Maximum of at least ${mm(maxThkMm.min)}.`,
+            `Only then type both thicknesses. Use a Minimum of at most ${mm(minThkMm.max)} and a Maximum of at least ${mm(maxThkMm.min)}.`,
             'For a pale or tall flat panel, turn on Border to steady its thin wall. The top band then overhangs the picture, and may droop.',
             'Turn on Flip if you will look at the smooth side. Then Build.',
         ]),

@@ -15,7 +15,7 @@ export function reportPages({ name, params }, stats, section) {
     const steps = couponSteps(params).map(({ step, fromMm, toMm, thicknessMm }) => [
         String(step),
         `${fromMm}–${toMm}`,
-        decimal(thicknessMm, 4),
+        decimal(thicknessMm),
     ]);
     return [
         [

@@ -1,6 +1,7 @@
 // The report's text and tables as drawings, in points. Both PDF writers only draw these, so the pages are the same in
 // each, whatever scale a phone's printer gives to HTML.
 import { INK } from './drawing';
+import { splitStep } from './guidance';
 
 /** A4. */
 export const PAGE = { width: 595, height: 842, margin: 36 };
@@ -26,7 +27,7 @@ export const heading = (text) => drawing(38, [{ text, x: 0, y: 31, size: TYPE.he
 
 /** Wraps our own text. A leading "1. " hangs in the margin. */
 export function paragraph(text) {
-    const [, number, words] = /^(?:(\d+\.) )?(.*)$/.exec(text);
+    const { number, words } = splitStep(text);
     const x = number ? STEP_INDENT : 0;
     const letters = Math.floor((COLUMN_WIDTH - x) / LETTER_WIDTH);
     const lines = words.match(new RegExp(`\\S.{0,${letters - 1}}(?= |$)`, 'g'));

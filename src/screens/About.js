@@ -1,6 +1,7 @@
 import { ScrollView } from 'react-native';
 
 import AppText from '../components/common/AppText';
+import Paragraph from '../components/common/Paragraph';
 import TitledCard from '../components/common/TitledCard';
 import Screen from '../components/common/Screen';
 import { GUIDANCE } from '../kit/guidance';
@@ -13,7 +14,7 @@ export default function About() {
                 {GUIDANCE.map(({ heading, paragraphs }) => (
                     <TitledCard key={heading} heading={heading}>
                         {paragraphs.map((paragraph) => (
-                            <AppText key={paragraph}>{paragraph}</AppText>
+                            <Paragraph key={paragraph} text={paragraph} />
                         ))}
                     </TitledCard>
                 ))}

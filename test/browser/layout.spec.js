@@ -140,3 +140,27 @@ test('in Project details, Delete is as quiet as Duplicate', async ({ app }) => {
     const colourOf = (name) => app.button(name).evaluate((button) => getComputedStyle(button).backgroundColor);
     expect(await colourOf('Delete')).toBe(await colourOf('Duplicate'));
 });
+
+test('in the printing notes, a step hangs from its number, and no name or measure is broken', async ({ app, page }) => {
+    await app.tap('About');
+    const step = await app.text(/^It loads lying down/).boundingBox();
+    const number = await app
+        .text(/^2\. ?$/)
+        .first()
+        .boundingBox();
+    expect([step.y, step.x >= number.x + number.width]).toEqual([number.y, true]);
+
+    // At no width at all, a text breaks wherever it may.
+    const lineCounts = await page.evaluate(() =>
+        [...document.querySelectorAll('[dir=auto]')].flatMap((text) => {
+            Object.assign(text.style, { flex: 'none', width: 0, overflowWrap: 'normal' });
+            return [...text.textContent.matchAll(/-\S*stl|[\d.]+\smm\S*/g)].map(({ 0: words, index }) => {
+                const range = new Range();
+                range.setStart(text.firstChild, index);
+                range.setEnd(text.firstChild, index + words.length);
+                return range.getClientRects().length;
+            });
+        }),
+    );
+    expect([lineCounts.length > 5, Math.max(...lineCounts)]).toEqual([true, 1]);
+});

@@ -7,6 +7,7 @@ import { unzipSync } from 'fflate';
 import { kitFileName } from '../../src/kit/fileNames';
 import { GUIDANCE, READING_THE_COUPON } from '../../src/kit/guidance';
 import { pngChunks } from '../../src/photo/chunks';
+import { NUMBER_PARSERS } from '../../src/projects/fieldParsers';
 import { graysOf } from '../support/colour';
 import { localFiles, scratchFolder } from '../support/localFolder';
 import { card, draw } from '../support/pictures';
@@ -105,16 +106,40 @@ test.each([
             'Shape|90° arc, back radius 63.66 mm',
         ],
     ],
-    [
-        { widthMm: 133 },
-        ['Height|99.75 mm', 'Bounding box|133 × 99.75 × 3 mm', 'Thickness used|0.8–3 mm', 'Sample spacing|1.047 mm'],
-    ],
+    [{ widthMm: 133 }, ['Height|99.75 mm', 'Bounding box|133 × 99.75 × 3 mm', 'Sample spacing|1.047 mm']],
 ])('with %j, the report and the notes say %j', async (params, rows) => {
     const { fileOf } = await built({ params });
     for (const row of rows) {
         expect(textsIn(await fileOf('pdf')).join('|')).toContain(row);
         expect(String(await fileOf('notes'))).toContain(row.replace('|', ': '));
     }
+});
+
+test.each([
+    [false, 'by the picture'],
+    [true, 'inside the border'],
+])('with Border %s, the thickness used is that of a pale picture, %s', async (border, words) => {
+    const { fileOf } = await built({ params: { border } }, prepared(draw(16, 12, (x) => (x < 8 ? 153 : 204))));
+    expect(textsIn(await fileOf('pdf')).join('|')).toContain(`Thickness used|1.24–1.68 mm ${words}|`);
+    expect(String(await fileOf('notes'))).toContain(`Thickness used: 1.24–1.68 mm ${words}\n`);
+});
+
+test("the Editor takes each thickness in the coupon's table as it is written", async () => {
+    const { fileOf } = await built({ params: { minThkMm: 0.75, maxThkMm: 3.2 } });
+    const cells = textsIn(await fileOf('pdf'));
+    for (let step = 0; step <= 20; step++) {
+        const text = cells[cells.indexOf(`${5 * step}–${5 * step + 5}`) + 1];
+        expect(Math.abs(text - (0.75 + 0.1225 * step))).toBeLessThan(0.00501);
+        if (text <= 1.6) expect(NUMBER_PARSERS.minThkMm(text)).toEqual({ value: Number(text) });
+        if (text >= 2) expect(NUMBER_PARSERS.maxThkMm(text)).toEqual({ value: Number(text) });
+    }
+});
+
+test("the guidance gives the Editor's limits, and the coupon's time as a slicer estimates it", async () => {
+    const notes = String(await (await built({})).fileOf('notes'));
+    expect(notes).toContain('raise it (up to 5 mm)');
+    expect(notes).toContain('a Minimum of at most 1.6 mm and a Maximum of at least 2 mm');
+    expect(notes).toContain('At 0.2 mm layers it prints in half an hour to an hour');
 });
 
 test("the coupon, its table and the settings all have the project's thicknesses", async () => {
@@ -175,8 +200,10 @@ test.each([
     const order = [
         'The coupon is a test strip',
         'later projects',
-        'For Minimum thickness',
         'For Maximum thickness',
+        'print the new coupon',
+        'For Minimum thickness',
+        'only the last coupon',
         'Z column on page 2',
         'until you change a thickness',
         'Only then type both',

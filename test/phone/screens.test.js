@@ -179,7 +179,7 @@ test('Project details saves notes, and About shows the guidance', async () => {
         SLOW,
     );
     await tap('Back', 'About');
-    expect(await shown(/^1\. Import the STL in millimetres at 100%/)).toBeOnTheScreen();
+    expect(await shown(/^Import the STL in millimetres at 100%/)).toBeOnTheScreen();
 });
 
 test('a long press opens the menu, and Delete asks first', async () => {

@@ -2,7 +2,7 @@ import { NEUTRAL_TONE } from '../../engine/params';
 import Button from '../common/Button';
 import Fact from '../common/Fact';
 import TitledCard from '../common/TitledCard';
-import { usedThicknessLabel } from '../model/useUsedGrays';
+import { usedThicknessFact } from '../model/useUsedGrays';
 import NumberSetting from './NumberSetting';
 import ToggleSetting from './ToggleSetting';
 
@@ -14,7 +14,7 @@ export default function ToneSettings({ form, used, params }) {
             <NumberSetting form={form} name="contrast" value={params.contrast} />
             <NumberSetting form={form} name="gamma" value={params.gamma} hint={gammaHint} />
             <Button quiet label="Reset tones" onPress={() => form.saveValues(NEUTRAL_TONE)} />
-            <Fact label="Thickness used" testID="thickness-used" value={usedThicknessLabel(used, params)} />
+            <Fact testID="thickness-used" {...usedThicknessFact(used, params)} />
             <ToggleSetting form={form} name="flipH" label="Flip" hint="Mirror left to right" value={params.flipH} />
             <ToggleSetting
                 form={form}

@@ -8,7 +8,7 @@ import { palette } from '../../styles/theme';
 import { count, gridSize, mm, mmRange } from '../../utilities/format';
 import Fact from '../common/Fact';
 import TitledCard from '../common/TitledCard';
-import useUsedGrays, { usedThicknessLabel } from './useUsedGrays';
+import useUsedGrays, { usedThicknessFact } from './useUsedGrays';
 
 function meshFacts(size) {
     const { vertices, triangles } = meshCounts(size);
@@ -22,7 +22,7 @@ function meshFacts(size) {
 
 /** The tablet Inspector's figures. */
 export default function ModelPanel({ project: { photo, params }, preview: { relief, size }, exportBox }) {
-    const used = useUsedGrays({ photo, params });
+    const used = usedThicknessFact(useUsedGrays({ photo, params }), params);
     const exported = exportSize(photo, params);
     const groups = {
         Dimensions: {
@@ -30,7 +30,7 @@ export default function ModelPanel({ project: { photo, params }, preview: { reli
             [widthLabel(params)]: mm(exported.widthMm),
             Height: exactHeightLabel(exported.heightMm),
             Thickness: mmRange({ min: params.minThkMm, max: params.maxThkMm }),
-            'Thickness used': usedThicknessLabel(used, params),
+            [used.label]: used.value,
         },
         'Export mesh': { ...meshFacts(exported), [exportBox.label]: exportBox.value },
         'Preview mesh': relief && {

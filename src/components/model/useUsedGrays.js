@@ -6,7 +6,11 @@ import { usedGrays, usedThickness } from '../../engine/usedThickness';
 import { mmRange } from '../../utilities/format';
 import useSamples from './useSamples';
 
-export const usedThicknessLabel = (used, params) => (used ? mmRange(usedThickness(used, params)) : '–');
+/** The thickness used, as a Fact's `label` and `value`. */
+export const usedThicknessFact = (used, params) => ({
+    label: params.border ? 'Thickness used inside the border' : 'Thickness used',
+    value: used ? mmRange(usedThickness(used, params)) : '–',
+});
 
 /** The used grays, once the photo has loaded. From the export's samples, so that the kit says the same. */
 export default function useUsedGrays({ photo, params }) {
