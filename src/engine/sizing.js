@@ -85,6 +85,9 @@ function largestBox(params, heightMm) {
     return { x: 2 * outer * Math.sin(arc.angle / 2), y: heightMm, z: outer - arc.radiusMm * Math.cos(arc.angle / 2) };
 }
 
+/** That box as every screen states it. Its height is exact, and the rest must not read lower than it is. */
+export const statedBox = ({ largestBox: { x, y, z } }) => ({ x: roundedUp(x), y, z: roundedUp(z) });
+
 export function exportSize(photo, params) {
     const { widthMm, samples } = params;
     const heightMm = heightAt(photo, widthMm);

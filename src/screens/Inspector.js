@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     across: { flex: 1, flexDirection: 'row' },
     side: { flexGrow: 0, width: 250 },
     sideContent: { flexGrow: 1, gap: 8, justifyContent: 'center', padding: 8 },
-    section: { flex: 0.42 },
+    section: { flex: 0.42, minHeight: 200 },
 });

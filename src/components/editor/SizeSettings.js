@@ -3,9 +3,9 @@ import { View } from 'react-native';
 
 import { selectionHaptic } from '../../device/haptics';
 import { isArc, SHAPES } from '../../engine/params';
-import { heightLabel, validWidths } from '../../engine/sizing';
+import { heightLabel, statedBox, validWidths } from '../../engine/sizing';
 import { shared } from '../../styles/theme';
-import { mm, mmRange, roundedUp } from '../../utilities/format';
+import { mm, mmRange } from '../../utilities/format';
 import Button from '../common/Button';
 import Fact from '../common/Fact';
 import Segmented from '../common/Segmented';
@@ -56,10 +56,7 @@ function SizeSettings({ form, photo, widthMm, shape, size, onDialog }) {
             {isArc(shape) && (
                 <>
                     <Fact label="Developed width" value={show(() => mm(widthMm))} />
-                    <Fact
-                        label="Bounding width"
-                        value={show(({ largestBox }) => `up to ${mm(roundedUp(largestBox.x))}`)}
-                    />
+                    <Fact label="Bounding width" value={show(() => `up to ${mm(statedBox(size).x)}`)} />
                 </>
             )}
         </TitledCard>

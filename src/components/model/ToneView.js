@@ -4,10 +4,10 @@ import Svg, { ClipPath, Defs, Path, Rect, Text } from 'react-native-svg';
 
 import { topOutline } from '../../engine/mesh';
 import { reliefPicture } from '../../engine/relief';
-import { heightLabel } from '../../engine/sizing';
+import { heightLabel, statedBox } from '../../engine/sizing';
 import { grayPngUri } from '../../photo/writePng';
 import { fonts, palette } from '../../styles/theme';
-import { mm, roundedUp } from '../../utilities/format';
+import { mm } from '../../utilities/format';
 import SteadyImage from './SteadyImage';
 import { toneLayout } from './toneLayout';
 
@@ -28,7 +28,7 @@ export default function ToneView({ box, preview, isWidthRefused }) {
     const clipId = useId();
     const layout = toneLayout(box, size);
     const { x, y, width, height } = layout.frame;
-    const footprint = `up to ${roundedUp(size.largestBox.x)} × ${mm(roundedUp(size.largestBox.z))}`;
+    const footprint = `up to ${statedBox(size).x} × ${mm(statedBox(size).z)}`;
     const [widthMark, heightMark, outlineMark] = [mm(size.widthMm), heightLabel(size.heightMm), footprint].map(
         (mark) => (isWidthRefused ? '–' : mark),
     );

@@ -1,4 +1,4 @@
-import { exportSize } from '../../engine/sizing';
+import { exportSize, statedBox } from '../../engine/sizing';
 import { measuredBoxLabel } from '../../kit/facts';
 import { boxSize } from '../../utilities/format';
 import useLoaded from '../common/useLoaded';
@@ -10,8 +10,8 @@ export default function useExportBox(project) {
     const { photo, params, output } = project;
     const kitFolder = output.state === 'ready' && output.folder;
     const { value: stats } = useLoaded(kitFolder, async () => kitFolder && store.builtStats(project));
-    const { heightMm, largestBox } = exportSize(photo, params);
+    const size = exportSize(photo, params);
     return stats
-        ? { label: 'Bounding box', value: measuredBoxLabel({ bbox: stats.bbox, heightMm }) }
-        : { label: 'Bounding box, up to', value: boxSize(largestBox) };
+        ? { label: 'Bounding box', value: measuredBoxLabel({ bbox: stats.bbox, heightMm: size.heightMm }) }
+        : { label: 'Bounding box, up to', value: boxSize(statedBox(size)) };
 }
