@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 
 import { NEUTRAL_TONE } from '../engine/params';
-import { logHidden, UserError } from '../utilities/errors';
+import { asFailure, logHidden, UserError } from '../utilities/errors';
 import { buildLock, createBuilds } from './builds';
 import { LIMIT_NOTICE, PROJECT_LIMIT } from './limit';
 import { copyName, importName } from './names';
@@ -20,6 +20,8 @@ export function createProjectStore(device) {
     const photos = createPhotoFiles(files);
     const stored = createStoredProjects({ storage, files, photos });
     const shown = createShownProjects();
+    // The latest copy that was asked for of each project, until it is settled.
+    const copiesUnderWay = new Map();
     const locked = (work) => locks.run('projects', work);
 
     async function readChecked(id) {
@@ -58,7 +60,7 @@ export function createProjectStore(device) {
             if (next !== record) await commit(next);
             shown.markSaved(id, changes);
         } catch (error) {
-            shown.markUnsaved(id, error);
+            shown.markUnsaved(id, asFailure(error));
             throw error;
         }
         await showAndTidy(id).catch(logHidden);
@@ -120,21 +122,25 @@ export function createProjectStore(device) {
     async function duplicate(id) {
         const { name, notes, params, photo: shownPhoto } = shown.project(id) ?? {};
         forgetDuplicateFailure();
+        const copying = add(async (folder, taken) => {
+            const { isExample, photo } = await readOrThrow(id);
+            const wasReplaced = photo.workingPath !== shownPhoto.workingPath;
+            return {
+                name: copyName(name, taken),
+                notes,
+                params: wasReplaced ? { ...params, ...NEUTRAL_TONE } : params,
+                isExample,
+                photo: await photos.copy(photo, folder),
+            };
+        });
+        copiesUnderWay.set(id, copying);
         try {
-            return await add(async (folder, taken) => {
-                const { isExample, photo } = await readOrThrow(id);
-                const wasReplaced = photo.workingPath !== shownPhoto.workingPath;
-                return {
-                    name: copyName(name, taken),
-                    notes,
-                    params: wasReplaced ? { ...params, ...NEUTRAL_TONE } : params,
-                    isExample,
-                    photo: await photos.copy(photo, folder),
-                };
-            });
+            return await copying;
         } catch (error) {
             shown.setDuplicateFailure({ name, error });
             throw error;
+        } finally {
+            if (copiesUnderWay.get(id) === copying) copiesUnderWay.delete(id);
         }
     }
 
@@ -148,8 +154,12 @@ export function createProjectStore(device) {
             builds.cancel(id);
         });
 
+    /** A user who duplicates and then deletes is counting on the copy. */
     async function remove(id) {
         builds.cancel(id);
+        await copiesUnderWay.get(id)?.catch((cause) => {
+            throw new UserError('The project was not deleted', 'Its copy failed, so this is the only one.', { cause });
+        });
         forgetDuplicateFailure();
         await change(id, async () => {
             await stored.erase(id);
@@ -185,6 +195,7 @@ export function createProjectStore(device) {
         replacePhoto,
         remove,
         edit,
+        hasUnsavedEdits: shown.hasUnsavedEdits,
         build: builds.build,
         cancelBuild: builds.cancel,
         builtStats,

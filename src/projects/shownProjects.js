@@ -40,6 +40,7 @@ export function createShownProjects() {
             } else {
                 records.delete(id);
                 unsaved.delete(id);
+                setSaveError(id, undefined);
             }
             const unreadableIds = snapshot().unreadableIds.filter((other) => other !== id);
             publish(unreadableIds.length < snapshot().unreadableIds.length ? { unreadableIds } : null);
@@ -53,6 +54,7 @@ export function createShownProjects() {
             publish();
             return true;
         },
+        hasUnsavedEdits: () => unsaved.size > 0,
         unsavedEdits: (id) => unsaved.get(id),
         markSaved(id, changes) {
             if (unsaved.get(id) === changes) unsaved.delete(id);

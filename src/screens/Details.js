@@ -73,7 +73,12 @@ export default function Details({ project, navigation }) {
                         <AppText kind="small">{`Working copy: ${photo.widthPx} × ${photo.heightPx} px`}</AppText>
                     </View>
                 </View>
-                <Button quiet label="Replace photo" onPress={() => askFirst('Continue', replace)} />
+                <Button
+                    quiet
+                    label="Replace photo"
+                    disabled={duplicating.busy}
+                    onPress={() => askFirst('Continue', replace)}
+                />
                 <Button
                     quiet
                     label="Duplicate"
@@ -81,7 +86,12 @@ export default function Details({ project, navigation }) {
                     onPress={() => askFirst('Continue', duplicate)}
                 />
                 {atLimit && !duplicating.error && <Notice {...LIMIT_NOTICE} />}
-                <Button quiet label="Delete" onPress={() => setDialog({ deleting: true })} />
+                <Button
+                    quiet
+                    label="Delete"
+                    disabled={duplicating.busy}
+                    onPress={() => setDialog({ deleting: true })}
+                />
             </FormScroll>
             {replacing && <ImportSheet replaceId={id} onDone={showEditor} onCancel={close} />}
             {deleting && <DeleteDialog project={project} onDeleted={showList} onCancel={close} />}

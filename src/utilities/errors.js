@@ -30,6 +30,9 @@ export class PhotoAccessDenied extends UserError {
 
 export class Cancelled extends Error {}
 
+/** What was thrown, to keep as a state. A promise can be rejected with null, which would read as no failure. */
+export const asFailure = (thrown) => thrown || new Error('Rejected with no reason');
+
 /** For an error that is deliberately not shown to the user. A development build logs it. */
 export function logHidden(error) {
     if (process.env.NODE_ENV === 'development') console.warn('Hidden from the user:', error);

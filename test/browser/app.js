@@ -29,6 +29,16 @@ export const pdfPages = async (bytes) =>
             .replace(/\s+/g, ' '),
     );
 
+/** Makes each write of a record throw, until `window.mendSaves` is called. */
+export const failSaves = (page, kind = 'UnknownError') =>
+    page.evaluate((name) => {
+        const { setItem } = Storage.prototype;
+        window.mendSaves = () => (Storage.prototype.setItem = setItem);
+        Storage.prototype.setItem = () => {
+            throw new DOMException('Failed to write blobs to /data/user/0', name);
+        };
+    }, kind);
+
 export function drive(page) {
     const control = (role) => (name) => page.getByRole(role, { name, exact: true });
     const app = {

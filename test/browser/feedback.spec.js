@@ -1,15 +1,6 @@
 // The user can see what happened.
-import { expect } from './app';
+import { expect, failSaves } from './app';
 import { centreOf, test } from './thumb';
-
-const failSaves = (page, kind = 'UnknownError') =>
-    page.evaluate((name) => {
-        const { setItem } = Storage.prototype;
-        window.mendSaves = () => (Storage.prototype.setItem = setItem);
-        Storage.prototype.setItem = () => {
-            throw new DOMException('Failed to write blobs to /data/user/0', name);
-        };
-    }, kind);
 
 test('on a scrolled list, a failed Duplicate, a new copy and the limit each come into view', async ({
     app,

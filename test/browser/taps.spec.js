@@ -1,5 +1,5 @@
 // A tap that comes early or late does what it was meant for, or nothing.
-import { cardFile, expect } from './app';
+import { cardFile, expect, failSaves } from './app';
 import { centreOf, SETTLE_MS, test } from './thumb';
 
 test.describe('the second half of a double tap does not fall through', () => {
@@ -116,6 +116,19 @@ test.describe('on slow storage', () => {
         await expect.poll(saved).toHaveLength(2);
         await page.waitForTimeout(SETTLE_MS);
         await expect(app.button('Build')).toBeVisible();
+    });
+
+    test('Replace photo and Delete wait until a copy is settled', async ({ app, page, thumb }) => {
+        const others = ['Replace photo', 'Delete'].map(app.button);
+        await app.create();
+        await app.tap('Notes');
+        const release = await app.holdStorage();
+        await thumb.tap(app.button('Duplicate'));
+        for (const other of others) await expect(other).toBeDisabled();
+        await failSaves(page);
+        await release();
+        await expect(app.text('could not be duplicated')).toBeVisible();
+        for (const other of others) await expect(other).toBeEnabled();
     });
 
     test('Build of a current kit and Back leaves the user on the list', async ({ app, page, thumb }) => {

@@ -74,7 +74,19 @@ describe('output', () => {
 });
 
 describe('a replacement', () => {
-    const TUNED = { brightness: 0.5, contrast: 2, gamma: 3, widthMm: 120, shape: 'arc30', flipH: true, invert: true };
+    const TUNED = {
+        widthMm: 120,
+        shape: 'arc30',
+        minThkMm: 1.1,
+        maxThkMm: 4,
+        border: true,
+        brightness: 0.5,
+        contrast: 2,
+        gamma: 3,
+        flipH: true,
+        invert: true,
+        samples: 256,
+    };
     const RESET = { ...TUNED, brightness: 0, contrast: 1, gamma: 1 };
 
     test('resets the tone in the write that names the new photo, and keeps every other setting', async () => {
@@ -266,6 +278,39 @@ test.each([
     const [, copyId] = await Promise.all([app.edit(id, { notes: 'Hall' }), app.duplicate(id), next(app, id)]);
     expect(app.project(copyId)).toMatchObject({ name: 'First copy', notes: 'Hall', params: { widthMm: 100 } });
     expect(await app.picture(app.project(copyId).photo)).toEqual(card(16, 12));
+});
+
+test('a delete that waits behind a copy keeps the original if that fails, and can then be repeated', async () => {
+    const { app, device, id } = await oneProject();
+    jest.spyOn(device.files, 'write').mockRejectedValueOnce(new Error('busy'));
+    const [, { reason }] = await Promise.allSettled([app.duplicate(id), app.remove(id)]);
+    expect([reason?.message, app.projects()]).toMatchObject(['The project was not deleted', [{ id }]]);
+    await app.remove(id);
+    expect(app.projects()).toEqual([]);
+});
+
+test("a failed duplicate's notice goes with a retry that works", async () => {
+    const { app, device, id } = await oneProject();
+    jest.spyOn(device.files, 'write').mockRejectedValueOnce(new Error('busy'));
+    await expect(app.duplicate(id)).rejects.toThrow('busy');
+    expect(app.snapshot().duplicateFailure).toMatchObject({ name: 'First' });
+    await app.duplicate(id);
+    expect(app.snapshot().duplicateFailure).toBeUndefined();
+});
+
+test('the error of a failed save goes with its project', async () => {
+    const { app, device, id } = await oneProject();
+    jest.spyOn(device.storage, 'set').mockRejectedValueOnce(new Error('busy'));
+    await app.edit(id, { notes: 'Unsaved' });
+    await app.remove(id);
+    expect(app.snapshot().saveErrors[id]).toBeUndefined();
+});
+
+test('a save that is rejected with no error is still shown as failed', async () => {
+    const { app, device, id } = await oneProject();
+    jest.spyOn(device.storage, 'set').mockRejectedValueOnce(null);
+    await app.edit(id, { notes: 'Unsaved' });
+    expect(app.snapshot().saveErrors[id]).toBeInstanceOf(Error);
 });
 
 test('a duplicate asked for during a replacement has the new photo without the old tone', async () => {

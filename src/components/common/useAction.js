@@ -1,6 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
-import { Cancelled, logCause } from '../../utilities/errors';
+import { asFailure, Cancelled, logCause } from '../../utilities/errors';
 
 /** Runs one piece of async work at a time, and keeps its error until the next. Show `busy`: it drops further work. */
 export default function useAction() {
@@ -17,7 +17,7 @@ export default function useAction() {
         } catch (error) {
             const isFailure = !(error instanceof Cancelled);
             if (isFailure) logCause(error);
-            setState({ busy: false, error: isFailure ? error : undefined });
+            setState({ busy: false, error: isFailure ? asFailure(error) : undefined });
         } finally {
             running.current = false;
         }

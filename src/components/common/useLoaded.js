@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { logCause } from '../../utilities/errors';
+import { asFailure, logCause } from '../../utilities/errors';
 
 /** { value } or { error } from `load`, which runs again whenever `key` changes. Both are unset while it runs. */
 export default function useLoaded(key, load) {
@@ -13,7 +13,7 @@ export default function useLoaded(key, load) {
             (value) => wanted && setResult({ key, value }),
             (error) => {
                 logCause(error);
-                if (wanted) setResult({ key, error });
+                if (wanted) setResult({ key, error: asFailure(error) });
             },
         );
         return () => {
