@@ -1,8 +1,10 @@
 import { NoSpaceError } from '../utilities/errors';
 
+/** In bytes, or null where the browser does not say, as Safari 16 does not. */
 export async function freeSpace() {
-    const { quota, usage } = await navigator.storage.estimate();
-    return quota - usage;
+    const estimate = await navigator.storage?.estimate?.();
+    return estimate ? estimate.quota - estimate.usage : null;
 }
 
-export const asNoSpace = (error) => (error?.name === 'QuotaExceededError' ? new NoSpaceError(error) : error);
+export const asNoSpace = (error, otherwise = error) =>
+    error?.name === 'QuotaExceededError' ? new NoSpaceError(error) : otherwise;
