@@ -2,13 +2,18 @@ const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const LAYERS = ['screens', 'components', 'device', 'projects', 'kit', 'photo', 'engine', 'utilities', 'styles'];
+const WITHOUT_PLATFORM = ['projects', 'kit', 'photo', 'engine', 'utilities'];
+
 /** Imports point from the screens toward the engine, never back. */
-const mayNotImport = (folder, patterns) => ({
-    files: [`src/${folder}/**`],
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
-});
-const UI = ['**/components/**', '**/screens/**'];
-const PLATFORM = [...UI, '**/device/**', 'react', 'react-native*', 'expo*'];
+function importRule(folder, depth) {
+    const above = LAYERS.slice(0, depth).map((layer) => `**/${layer}/**`);
+    const platform = WITHOUT_PLATFORM.includes(folder) ? ['react', 'react-native*', 'expo*'] : [];
+    return {
+        files: [`src/${folder}/**`],
+        rules: { 'no-restricted-imports': ['error', { patterns: [...above, ...platform] }] },
+    };
+}
 
 module.exports = defineConfig([
     { ignores: ['dist/', 'generated/', 'android/', 'ios/', 'test-results/'] },
@@ -31,8 +36,5 @@ module.exports = defineConfig([
             ],
         },
     },
-    mayNotImport('device', UI),
-    mayNotImport('projects', PLATFORM),
-    mayNotImport('{kit,photo}', [...PLATFORM, '**/projects/**']),
-    mayNotImport('{engine,utilities}', [...PLATFORM, '**/projects/**', '**/kit/**', '**/photo/**']),
+    ...LAYERS.map(importRule),
 ]);
