@@ -1,6 +1,5 @@
 import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useFonts } from 'expo-font';
@@ -44,22 +43,20 @@ export default function App() {
             <SafeAreaProvider>
                 <ProjectsProvider>
                     <ErrorBoundary FallbackComponent={Crashed}>
-                        <ActionSheetProvider>
-                            <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
-                                <StatusBar style="light" />
-                                <Stack.Navigator
-                                    screenOptions={{
-                                        headerShown: false,
-                                        fullScreenGestureEnabled: false,
-                                        statusBarStyle: statusBarStyle(),
-                                    }}
-                                >
-                                    {Object.entries(SCREENS).map(([name, screen]) => (
-                                        <Stack.Screen key={name} name={name} component={screen} />
-                                    ))}
-                                </Stack.Navigator>
-                            </NavigationContainer>
-                        </ActionSheetProvider>
+                        <NavigationContainer linking={linking} documentTitle={{ enabled: false }}>
+                            <StatusBar style="light" />
+                            <Stack.Navigator
+                                screenOptions={{
+                                    headerShown: false,
+                                    fullScreenGestureEnabled: false,
+                                    statusBarStyle: statusBarStyle(),
+                                }}
+                            >
+                                {Object.entries(SCREENS).map(([name, screen]) => (
+                                    <Stack.Screen key={name} name={name} component={screen} />
+                                ))}
+                            </Stack.Navigator>
+                        </NavigationContainer>
                     </ErrorBoundary>
                 </ProjectsProvider>
                 <TapShield />

@@ -1,12 +1,18 @@
 // Otherwise a touch browser takes a sideways swipe for Back.
 document.documentElement.style.overscrollBehaviorX = 'none';
 
-/**
- * Makes the browser's Back the app's Back. Every screen keeps the address that was opened, so a reload shows the list on
- * any static host.
- */
+/** React Navigation finds its way back through the history by address, so each depth of the stack has its own. */
+function addressAt(depth) {
+    const { pathname, searchParams } = new URL(window.location.href);
+    if (depth > 0) searchParams.set('depth', depth);
+    else searchParams.delete('depth');
+    // A path that starts with two slashes would name another host.
+    return [pathname.replace(/^\/+/, '/'), String(searchParams)].filter(Boolean).join('?');
+}
+
+/** Makes the browser's Back the app's Back. The path never changes, so a reload shows the list on any static host. */
 const linking = {
-    getPathFromState: () => window.location.pathname + window.location.search,
+    getPathFromState: ({ index }) => addressAt(index),
     getStateFromPath: () => undefined,
 };
 

@@ -1,3 +1,4 @@
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -48,7 +49,7 @@ export default function Projects({ navigation }) {
         store.forgetDuplicateFailure();
         navigation.navigate('Editor', { id });
     }
-    const showMenu = useProjectMenu(atLimit, {
+    const { showMenu, sheetRef, sheetKey } = useProjectMenu(atLimit, {
         Rename: (project) => setDialog({ renaming: project }),
         Duplicate: ({ id }) => store.duplicate(id).catch(logCause),
         Delete: (project) => setDialog({ deleting: project }),
@@ -56,47 +57,54 @@ export default function Projects({ navigation }) {
 
     const retry = <Button label="Try again" onPress={launch.retry} />;
     return (
-        <Screen title="Projects" action={{ icon: 'info', label: 'About', onPress: () => navigation.navigate('About') }}>
-            <ScrollView ref={list} contentContainerStyle={[shared.page, styles.list]}>
-                {launch.error && <Notice {...explain(launch.error, 'Your projects could not be read')}>{retry}</Notice>}
-                {!launch.error && !launch.loaded && <Spinner label="Loading projects" />}
-                {launch.loaded && (
-                    <>
-                        <AppText kind="strong" style={styles.tally}>{`${taken}/${PROJECT_LIMIT}`}</AppText>
-                        {atLimit && !duplicateFailure && <Notice {...LIMIT_NOTICE} />}
-                        {unreadableIds.map((id) => (
-                            <Notice
-                                key={id}
-                                title="A project could not be opened"
-                                detail="It still holds a place. A newer version of this app may be needed."
-                            >
-                                <ButtonRow>
-                                    <Button quiet label="Delete" onPress={() => setDialog({ deleting: { id } })} />
-                                    {retry}
-                                </ButtonRow>
-                            </Notice>
-                        ))}
-                        <DuplicateNotice />
-                        {projects.map((project) => (
-                            <SaveNotice key={project.id} project={project} />
-                        ))}
-                        {projects.map((project) => (
-                            <ProjectCard
-                                key={project.id}
-                                project={project}
-                                onOpen={() => open(project.id)}
-                                onMenu={(press) => showMenu(project, press)}
-                            />
-                        ))}
-                        {taken === 0 && <EmptyList onNew={addProject} onExample={addExample} />}
-                    </>
-                )}
-            </ScrollView>
-            {launch.loaded && taken > 0 && <AddButton atLimit={atLimit} onPress={addProject} />}
-            {importing && <ImportSheet {...importing} onDone={open} onCancel={close} />}
-            {renaming && <RenameDialog project={renaming} onClose={close} />}
-            {deleting && <DeleteDialog project={deleting} onDeleted={close} onCancel={close} />}
-        </Screen>
+        <ActionSheetProvider key={sheetKey} ref={sheetRef}>
+            <Screen
+                title="Projects"
+                action={{ icon: 'info', label: 'About', onPress: () => navigation.navigate('About') }}
+            >
+                <ScrollView ref={list} contentContainerStyle={[shared.page, styles.list]}>
+                    {launch.error && (
+                        <Notice {...explain(launch.error, 'Your projects could not be read')}>{retry}</Notice>
+                    )}
+                    {!launch.error && !launch.loaded && <Spinner label="Loading projects" />}
+                    {launch.loaded && (
+                        <>
+                            <AppText kind="strong" style={styles.tally}>{`${taken}/${PROJECT_LIMIT}`}</AppText>
+                            {atLimit && !duplicateFailure && <Notice {...LIMIT_NOTICE} />}
+                            {unreadableIds.map((id) => (
+                                <Notice
+                                    key={id}
+                                    title="A project could not be opened"
+                                    detail="It still holds a place. A newer version of this app may be needed."
+                                >
+                                    <ButtonRow>
+                                        <Button quiet label="Delete" onPress={() => setDialog({ deleting: { id } })} />
+                                        {retry}
+                                    </ButtonRow>
+                                </Notice>
+                            ))}
+                            <DuplicateNotice />
+                            {projects.map((project) => (
+                                <SaveNotice key={project.id} project={project} />
+                            ))}
+                            {projects.map((project) => (
+                                <ProjectCard
+                                    key={project.id}
+                                    project={project}
+                                    onOpen={() => open(project.id)}
+                                    onMenu={(press) => showMenu(project, press)}
+                                />
+                            ))}
+                            {taken === 0 && <EmptyList onNew={addProject} onExample={addExample} />}
+                        </>
+                    )}
+                </ScrollView>
+                {launch.loaded && taken > 0 && <AddButton atLimit={atLimit} onPress={addProject} />}
+                {importing && <ImportSheet {...importing} onDone={open} onCancel={close} />}
+                {renaming && <RenameDialog project={renaming} onClose={close} />}
+                {deleting && <DeleteDialog project={deleting} onDeleted={close} onCancel={close} />}
+            </Screen>
+        </ActionSheetProvider>
     );
 }
 

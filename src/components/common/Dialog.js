@@ -9,6 +9,7 @@ import TapShield, { shieldScreen } from './TapShield';
 import useKeyboardSqueeze from './useKeyboardSqueeze';
 import useKeyboardTop from './useKeyboardTop';
 import useLayout from './useLayout';
+import useWhenCovered from './useWhenCovered';
 
 const HANDOVER_MS = 50;
 // Android reports that a dialog is shown before its window can have a keyboard.
@@ -26,8 +27,8 @@ function useHandover() {
 
 /**
  * Shown for as long as it is mounted. `buttons` stay in view while the rest scrolls, unless the keyboard needs their
- * room. `onDismiss` is Android's back button, and Escape on the web. The input of `focusRef` gets the focus once the
- * dialog is shown: `autoFocus` comes too soon for Android's keyboard, and selects no text on iOS.
+ * room. `onDismiss` is Android's back button, Escape on the web, and its screen being covered. The input of `focusRef`
+ * gets the focus once the dialog is shown: `autoFocus` comes too soon for Android's keyboard, and selects no text on iOS.
  */
 export default function Dialog({ title, buttons, isTyping, focusRef, onDismiss, children }) {
     const { top, bottom } = useSafeAreaInsets();
@@ -39,6 +40,7 @@ export default function Dialog({ title, buttons, isTyping, focusRef, onDismiss, 
     const isLow = isSideways || isSqueezed;
     const focus = () => focusRef?.current?.focus();
     useLayoutEffect(() => shieldScreen, []);
+    useWhenCovered(onDismiss);
 
     return (
         <Modal

@@ -5,6 +5,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { AppState } from 'react-native';
 
+import { askBeforeUnload } from '../../device/unloading';
+
 /** A draft is its `text`, and that text's `value` or `error`. */
 function createForm({ control, getValues, setValue }, parsers, save, setTyping) {
     const names = Object.keys(parsers);
@@ -35,6 +37,7 @@ function createForm({ control, getValues, setValue }, parsers, save, setTyping) 
         setTyping,
         dropDraft,
         dropDragged,
+        hasDrafts: () => names.some((name) => getValues(name)),
         allowDrag: (name) => draggable.add(name),
         draftTyped(name, text) {
             draggable.delete(name);
@@ -75,6 +78,8 @@ export default function useEntryForm(saved, parsers, save) {
             form.endEntries();
         };
     }, [form]);
+
+    useEffect(() => askBeforeUnload(form.hasDrafts), [form]);
 
     const drafts = useWatch({ control });
     const shown = useMemo(() => {

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useState, useSyncExternalStore } from 'react';
 
 import device from '../../device';
+import { askBeforeUnload } from '../../device/unloading';
 import { createProjectStore } from '../../projects/projectStore';
 
 const StoreContext = createContext(null);
@@ -9,6 +10,7 @@ const StoreContext = createContext(null);
 export default function ProjectsProvider({ children }) {
     const [store] = useState(() => createProjectStore(device));
     useEffect(() => store.watch(), [store]);
+    useEffect(() => askBeforeUnload(store.hasUnsavedEdits), [store]);
     return <StoreContext value={store}>{children}</StoreContext>;
 }
 

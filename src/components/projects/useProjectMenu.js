@@ -1,26 +1,40 @@
-import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LIMIT_NOTICE } from '../../projects/limit';
 import { fonts, palette } from '../../styles/theme';
 import { placeOf } from '../common/Tappable';
 import { shieldScreen } from '../common/TapShield';
+import useWhenCovered from '../common/useWhenCovered';
 
 const OPTIONS = ['Rename', 'Duplicate', 'Delete', 'Cancel'];
 
-/** Returns a function that opens a project's menu. `actions` has a handler for each option, by its label. */
+/**
+ * Gives `showMenu`, and the `sheetRef` and `sheetKey` of the ActionSheetProvider that shows it. `actions` has a handler
+ * for each option, by its label.
+ */
 export default function useProjectMenu(isFull, actions) {
-    const { showActionSheetWithOptions } = useActionSheet();
+    const sheetRef = useRef();
+    const isOpen = useRef(false);
+    const [sheetKey, setSheetKey] = useState(0);
     const { bottom } = useSafeAreaInsets();
     const font = { fontFamily: fonts.regular };
 
+    // Only the user can close the sheet, so one that is open as its screen is covered gives way to a new one.
+    useWhenCovered(() => {
+        if (isOpen.current) setSheetKey(sheetKey + 1);
+        isOpen.current = false;
+    });
+
     function choose(project, choice) {
+        isOpen.current = false;
         shieldScreen();
         actions[OPTIONS[choice]]?.(project);
     }
 
-    return (project, press) =>
-        showActionSheetWithOptions(
+    function showMenu(project, press) {
+        isOpen.current = true;
+        sheetRef.current.showActionSheetWithOptions(
             {
                 title: project.name,
                 message: isFull ? `${LIMIT_NOTICE.title}. ${LIMIT_NOTICE.detail}` : undefined,
@@ -38,4 +52,7 @@ export default function useProjectMenu(isFull, actions) {
             },
             (choice) => choose(project, choice),
         );
+    }
+
+    return { showMenu, sheetRef, sheetKey };
 }
