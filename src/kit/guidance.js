@@ -22,7 +22,7 @@ const COUPON_FIRST = {
     heading: 'Print the coupon first',
     paragraphs: [
         COUPON_PURPOSE,
-        `Build makes it, as the file that ends in ${KIT_FILES.coupon.suffix}. At 0.2 mm layers it prints in half an hour to an hour. Read it before you print the panel, which takes hours.`,
+        `Build makes it, as the file that ends in ${KIT_FILES.coupon.suffix}. At 0.2 mm layers it prints in about 20 minutes to an hour. Read it before you print the panel, which takes hours.`,
     ],
 };
 

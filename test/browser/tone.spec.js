@@ -25,7 +25,7 @@ test('the Tone picture shows the latest step, light where the photo is light, an
 });
 
 const NOTICES = {
-    dark: /is dark.*only if that hides the subject/,
+    dark: /is dark.*only if dark hides the subject/,
     faint: /has little contrast/,
     plain: /all one tone/,
 };

@@ -139,7 +139,7 @@ test("the guidance gives the Editor's limits, and the coupon's time as a slicer 
     const notes = String(await (await built({})).fileOf('notes'));
     expect(notes).toContain('raise it (up to 5 mm)');
     expect(notes).toContain('a Minimum of at most 1.6 mm and a Maximum of at least 2 mm');
-    expect(notes).toContain('At 0.2 mm layers it prints in half an hour to an hour');
+    expect(notes).toContain('At 0.2 mm layers it prints in about 20 minutes to an hour');
 });
 
 test("the coupon, its table and the settings all have the project's thicknesses", async () => {

@@ -7,7 +7,7 @@ import Notice from '../common/Notice';
 
 // No rule can tell a dim room from a night sky that should stay black, so that choice is left to the user.
 const WORDS = {
-    dark: { title: 'Most of this picture is dark', detail: 'Spread only if that hides the subject.' },
+    dark: { title: 'Most of this picture is dark', detail: 'Spread only if dark hides the subject.' },
     faint: { title: 'This picture has little contrast' },
     photoApp: {
         title: 'This picture is faint',
