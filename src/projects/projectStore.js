@@ -158,7 +158,7 @@ export function createProjectStore(device) {
     async function remove(id) {
         builds.cancel(id);
         await copiesUnderWay.get(id)?.catch((cause) => {
-            throw new UserError('The project was not deleted', 'Its copy failed, so this is the only one.', { cause });
+            throw new UserError('The project was not deleted', 'The copy that you asked for failed.', { cause });
         });
         forgetDuplicateFailure();
         await change(id, async () => {

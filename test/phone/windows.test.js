@@ -50,7 +50,7 @@ test.each([
     expect([autoFocus, selectTextOnFocus, wasFocused()]).toEqual([undefined, title === 'Rename', false]);
     fireEvent(dialog, 'show');
     // Android's window takes the focus a moment after it reports that it is shown.
-    const isFocusedSoon = await new Promise((resolve) => setTimeout(() => resolve(wasFocused()), 99));
+    const isFocusedSoon = await act(() => new Promise((resolve) => setTimeout(() => resolve(wasFocused()), 99)));
     expect(isFocusedSoon).toBe(Platform.OS === 'ios');
     await waitFor(() => expect(wasFocused()).toBe(true), SLOW);
 });
