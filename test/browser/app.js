@@ -63,6 +63,8 @@ export function drive(page) {
                 await expect(menu).toBeHidden({ timeout: 1000 });
             }).toPass({ timeout: 20_000 });
         },
+        /** Answers the question that Delete asks. */
+        confirmDelete: () => page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click(),
         async choose(file, from = 'Browse files') {
             const [chooser] = await Promise.all([page.waitForEvent('filechooser'), app.tap(from)]);
             await chooser.setFiles(file);

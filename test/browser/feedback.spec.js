@@ -77,7 +77,7 @@ test('a project that cannot be opened can be deleted, after a question', async (
     await expect(app.text('1/12')).toBeVisible();
     await app.tap('Delete', 'Cancel', 'Delete');
     expect(await saved()).toHaveLength(1);
-    await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+    await app.confirmDelete();
     await expect(app.text('No projects yet')).toBeVisible();
     expect([await saved(), await app.storedPaths()]).toEqual([[], []]);
 });

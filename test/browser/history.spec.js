@@ -75,14 +75,9 @@ test('an address that ends in // opens the app', async ({ app, page, baseURL }) 
     await expect(app.button('Open Photo')).toBeVisible();
 });
 
-async function deleteInDetails(app) {
-    await app.tap('Delete');
-    await app.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
-}
-
 for (const [action, act, count, forward] of [
     ['Duplicate', (app) => app.tap('Duplicate'), '2/12', 'Fit height'],
-    ['Delete', deleteInDetails, '0/12', 'Show projects'],
+    ['Delete', (app) => app.tap('Delete').then(app.confirmDelete), '0/12', 'Show projects'],
 ]) {
     test(`after ${action} in Project details, each Back and Forward moves one screen`, async ({ app, page }) => {
         await app.create();

@@ -51,7 +51,7 @@ test('Project details duplicates once for a double tap, without the output, and 
     await expect(app.button('Open Photo copy')).toHaveText(/None/);
     await expect(app.button('Open Photo')).toHaveText(/Ready/);
     await app.tap('Open Photo', 'Notes', 'Delete');
-    await app.page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+    await app.confirmDelete();
     await expect(app.text('1/12')).toBeVisible();
     await app.tap('Open Photo copy');
     expect((await app.buildKit()).names).toHaveLength(6);

@@ -11,13 +11,11 @@ import { oneProject } from '../support/store';
 import { disk } from './mocks/fileSystem';
 import { PDF } from './mocks/system';
 
-const outputFiles = () => disk.filesIn('documents').filter((path) => path.includes('build-'));
-
 test('a kit is built under an awkward name, with the PDF that the system printed', async () => {
     const { app, id, fileOf } = await oneProject(device);
     await app.edit(id, { name: '../a[1]|b Größe' });
     await app.build(id);
-    expect(outputFiles()).toHaveLength(7);
+    expect(disk.outputFiles()).toHaveLength(7);
     expect(String(await fileOf('pdf'))).toBe(PDF);
     expect(printToFileAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 595, height: 842, textZoom: 100 }));
     expect([disk.filesIn('cache'), disk.openHandles]).toEqual([[], 0]);
@@ -31,7 +29,7 @@ test.each([
     const fill = (step) => step === 'ZIP' && Object.assign(disk, { room: 500_000, ...behaviour });
     await expect(app.build(id, fill)).rejects.toThrow('Not enough space');
     expect(app.project(id).output).toMatchObject({ state: 'failed', error: 'Not enough space' });
-    expect([outputFiles(), disk.openHandles]).toEqual([[], 0]);
+    expect([disk.outputFiles(), disk.openHandles]).toEqual([[], 0]);
 });
 
 test.each([

@@ -88,5 +88,5 @@ test('a cancelled build keeps no file, and its late PDF is deleted', async () =>
     await expect(app.build(id)).rejects.toThrow(Cancelled);
     finish(printed());
     await nextTask();
-    expect(disk.filesIn('documents').filter((path) => path.includes('build-'))).toEqual([]);
+    expect(disk.outputFiles()).toEqual([]);
 });

@@ -28,7 +28,8 @@ export default function ToneView({ box, preview, isWidthRefused }) {
     const clipId = useId();
     const layout = toneLayout(box, size);
     const { x, y, width, height } = layout.frame;
-    const footprint = `up to ${statedBox(size).x} × ${mm(statedBox(size).z)}`;
+    const upTo = statedBox(size);
+    const footprint = `up to ${upTo.x} × ${mm(upTo.z)}`;
     const [widthMark, heightMark, outlineMark] = [mm(size.widthMm), heightLabel(size.heightMm), footprint].map(
         (mark) => (isWidthRefused ? '–' : mark),
     );

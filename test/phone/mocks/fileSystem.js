@@ -42,6 +42,7 @@ export const disk = {
             .readdirSync(path.join(root, folder), { recursive: true })
             .filter((name) => fs.statSync(path.join(root, folder, name)).isFile())
             .sort(),
+    outputFiles: () => disk.filesIn('documents').filter((name) => name.includes('build-')),
     read: (uri) => fs.readFileSync(new File(uri).path),
     /** Puts a file where only the system could, and returns its URI. The provider's files are the user's originals. */
     plant(relative, bytes) {
