@@ -52,6 +52,12 @@ try {
         /name="android:forceDarkAllowed"[^>]*>false</,
     );
 
+    const handled = /android:configChanges="([^"]*)"/.exec(manifest)[1].split('|');
+    assert.deepEqual(
+        ['orientation', 'screenSize', 'uiMode'].filter((change) => !handled.includes(change)),
+        [],
+    );
+
     // Shrinking renames classes, and an error's code, such as a cancelled folder pick's, is made from its class's name.
     assert.match(read('android/gradle.properties'), /^android\.enableMinifyInReleaseBuilds=false$/m);
 

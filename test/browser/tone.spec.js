@@ -40,7 +40,7 @@ for (const { kind, picture, advice, isOffered, leastShare } of TONE_PICTURES) {
         await expect(page.getByRole('alert')).toHaveText(advice ? [NOTICES[advice]] : []);
         const offer = app.button('Spread the tones');
         if (isOffered) {
-            for (const part of [page.getByRole('alert'), app.field('Width in mm')])
+            for (const part of [offer, page.getByRole('alert'), app.field('Width in mm')])
                 await expect(part).toBeInViewport({ ratio: 1 });
             await expect(app.button('Build')).toBeEnabled();
             await offer.click();

@@ -52,6 +52,13 @@ test.each([
     expect(await rendered()).toEqual({ text, seconds, attempts: 4 });
 });
 
+test('a build whose PDF is never whole fails, and keeps no file', async () => {
+    const { app, id } = await oneProject(device);
+    printToFileAsync.mockImplementation(printsHalf);
+    await expect(app.build(id)).rejects.toThrow('incomplete PDF');
+    expect(disk.outputFiles()).toEqual([]);
+});
+
 test('on a slow phone the first whole PDF counts, and the later ones are deleted', async () => {
     printToFileAsync.mockImplementation(printsAfter(20_000, `${PDF} later`));
     printToFileAsync.mockImplementationOnce(printsAfter(20_000));

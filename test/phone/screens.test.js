@@ -179,7 +179,8 @@ test('Project details saves notes, and About shows the guidance', async () => {
         SLOW,
     );
     await tap('Back', 'About');
-    expect(await shown(/^Import the STL in millimetres at 100%/)).toBeOnTheScreen();
+    const step = (await shown(/^Import the STL/)).parent.parent.parent;
+    expect(step).toHaveTextContent(/^1\. Import the STL in millimetres at 100%/);
 });
 
 test('a long press opens the menu, and Delete asks first', async () => {
